@@ -1,0 +1,6 @@
+export default {
+  extends: ['@commitlint/config-conventional'],
+  rules: {
+    'body-empty': [2, 'never'],
+  },
+};
