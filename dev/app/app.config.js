@@ -1,0 +1,7 @@
+const app = require('@porchlight/mobile/app.config');
+
+module.exports = {
+  ...app,
+  platforms: [...app.platforms, 'web'],
+  web: { output: 'single', lang: 'en-GB' },
+};

@@ -1,0 +1,2 @@
+@import '../../apps/mobile/src/global.css';
+@source '../../apps/mobile/src';
