@@ -1,0 +1,9 @@
+import type { Feature } from '@/navigation/feature';
+
+export type HubSetupParams = {
+  HubSetup: undefined;
+};
+
+export const hubSetupFeature: Feature<HubSetupParams> = {
+  screens: {},
+};

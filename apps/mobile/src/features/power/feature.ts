@@ -1,0 +1,9 @@
+import type { Feature } from '@/navigation/feature';
+
+export type PowerParams = {
+  Power: { deviceId?: string } | undefined;
+};
+
+export const powerFeature: Feature<PowerParams> = {
+  screens: {},
+};

@@ -1,0 +1,9 @@
+import type { Feature } from '@/navigation/feature';
+
+export type ScenesParams = {
+  SceneEditor: { sceneId?: string } | undefined;
+};
+
+export const scenesFeature: Feature<ScenesParams> = {
+  screens: {},
+};
