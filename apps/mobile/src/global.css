@@ -11,6 +11,7 @@
 
   --shadow-card: 0 2px 8px #0000000d;
   --shadow-raised: 0 4px 16px #00000029;
+  --shadow-thumb: 0 1px 5px #00000059;
 }
 
 @layer theme {
@@ -18,6 +19,7 @@
     @variant light {
       --color-ground: #f9fafb;
       --color-card: #ffffff;
+      --color-sheet: #f9fafb;
       --color-glass: #ffffffcc;
       --color-field: #f3f4f6;
       --color-wash: #7878801f;
@@ -49,6 +51,7 @@
     @variant dark {
       --color-ground: #09090b;
       --color-card: #1c1c1e;
+      --color-sheet: #121214;
       --color-glass: #1c1c1ecc;
       --color-field: #262626;
       --color-wash: #78788047;

@@ -1,0 +1,3 @@
+export { Grid, TwoPane } from './grid';
+export { Screen, ScreenBody, ScreenFooter } from './screen';
+export { GRID_GAP, useColumns, useContentFrame, useContentPadding } from './use-content-frame';

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import type { IconName } from './icon';
+import type { SwitchProps } from './switch';
+import type { Tone } from './use-theme-colour';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+import { Card, Section } from './card';
+import { Icon, IconDisc } from './icon';
+import { SwitchTrack } from './switch';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const ROW = 'min-h-14 flex-row items-center gap-3 border-t border-line px-4 py-2.5';
+
+type RowLabelProps = {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
+  destructive?: boolean;
+};
+
+function RowLabel({ label, detail, icon, tone, leading, destructive }: RowLabelProps) {
+  return (
+    <>
+      {leading}
+      {icon && <IconDisc icon={icon} tone={destructive ? 'danger' : tone} />}
+      <View className="flex-1">
+        <Text variant="row" className={twMerge(destructive && 'text-danger')}>{label}</Text>
+        {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
+      </View>
+    </>
+  );
+}
+
+type RowProps = RowLabelProps & { value?: string; trailing?: ReactNode; onPress?: () => void; disabled?: boolean };
+
+export function Row({ value, trailing, onPress, disabled, ...label }: RowProps) {
+  const content = (
+    <>
+      <RowLabel {...label} />
+      {Boolean(value) && <Text variant="secondary" className="max-w-[45%] text-right">{value}</Text>}
+      {trailing}
+    </>
+  );
+  if (!onPress)
+    return <View className={ROW}>{content}</View>;
+  return (
+    <Touchable disabled={disabled} className={twMerge(ROW, disabled && 'opacity-50')} onPress={onPress}>
+      {content}
+      {trailing === undefined && !label.destructive && <Icon name="chevron-right" size={20} colour="outline" />}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ value, onChange, disabled, ...label }: RowLabelProps & SwitchProps) {
+  return (
+    <Touchable role="switch" aria-label={label.label} accessibilityHint={label.detail} aria-checked={value} disabled={disabled} haptic="select" className={twMerge(ROW, disabled && 'opacity-50')} onPress={() => onChange(!value)}>
+      <RowLabel {...label} />
+      <SwitchTrack value={value} />
+    </Touchable>
+  );
+}
+
+type ChoiceRowProps = RowLabelProps & { selected: boolean; multiple?: boolean; onPress: () => void; disabled?: boolean };
+
+export function ChoiceRow({ selected, multiple, onPress, disabled, ...label }: ChoiceRowProps) {
+  return (
+    <Touchable role={multiple ? 'checkbox' : 'radio'} aria-label={label.label} accessibilityHint={label.detail} aria-checked={selected} disabled={disabled} haptic="select" className={twMerge(ROW, disabled && 'opacity-50')} onPress={onPress}>
+      <RowLabel {...label} />
+      <View className={twMerge('size-6 items-center justify-center rounded-full border-[1.5px] border-outline', multiple && 'rounded-lg', selected && 'border-accent bg-accent')}>
+        {selected && <Icon name="check-bold" size={15} colour="on-accent" />}
+      </View>
+    </Touchable>
+  );
+}
+
+type RowGroupProps = { title?: string; action?: ReactNode; footnote?: string; children: ReactNode };
+
+export function RowGroup({ children, ...section }: RowGroupProps) {
+  return (
+    <Section {...section}>
+      <Card className="p-0">
+        {/* Every row draws the line above it, and the first one's is clipped. */}
+        <View className="overflow-hidden rounded-2xl">
+          <View className="-mt-px">{children}</View>
+        </View>
+      </Card>
+    </Section>
+  );
+}
