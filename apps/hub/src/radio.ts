@@ -29,6 +29,8 @@ export type RadioListener = {
   joined: (node: RadioNode) => void;
   /** A node has left the network by itself. */
   left: (ieee: string) => void;
+  /** A node has announced itself after a power cut. Its read-back follows. */
+  powered: (ieee: string) => void;
   /** Any frame or answer from the node. */
   heard: (ieee: string) => void;
   /**

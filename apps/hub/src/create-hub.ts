@@ -1,0 +1,132 @@
+import type { HubConfig } from '@porchlight/contract/hub-config';
+import type { Clock } from '@porchlight/domain/clock';
+import type { HubContext, HubEvents } from './context';
+import type { Log } from './log';
+import type { Radio } from './radio';
+import type { Store } from './store/open-store';
+import type { HubSocket } from './uplink/socket';
+import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { hubIdOf } from '@porchlight/domain/hub-id';
+import { createActions } from './automations/actions';
+import { createOffAfter } from './automations/off-after';
+import { watchAvailability } from './devices/availability';
+import { createNetwork } from './devices/network';
+import { createReadingsHandler } from './devices/readings';
+import { createRegistry } from './devices/registry';
+import { createSender } from './devices/sender';
+import { createHubTime } from './hub-time';
+import { ensureSecret } from './identity';
+import { silentLog } from './log';
+import { createCommandHandler } from './uplink/commands';
+import { createOutbox } from './uplink/outbox';
+import { checkServerUrl } from './uplink/server-url';
+import { startUplink } from './uplink/uplink';
+
+type HubOptions = {
+  radio: Radio;
+  /** Whoever opened it closes it, after `stop`. */
+  store: Store;
+  clock: Clock;
+  /** Milliseconds that run on evenly when `clock` is set. Without it, setting `clock` counts as time passing. */
+  monotonic?: () => number;
+  serverUrl: string;
+  log?: Log;
+};
+
+export type Hub = { id: string; socket: HubSocket; stop: () => Promise<void> };
+
+function createContext({ radio, store, clock, monotonic = clock.now, log = silentLog }: HubOptions): HubContext {
+  const events: HubEvents = new EventEmitter();
+  const time = createHubTime({ clock, store, events }, monotonic);
+  const outbox = createOutbox({ store, time, events });
+  const devices = createRegistry({ store, events });
+  return {
+    radio,
+    store,
+    clock,
+    log,
+    events,
+    time,
+    outbox,
+    devices,
+    status: { radioReady: false, linked: false, stopped: false },
+  };
+}
+
+export function createHub(options: HubOptions): Hub {
+  const server = checkServerUrl(options.serverUrl);
+  const secret = ensureSecret(options.store);
+  const context = createContext(options);
+  const { radio, store, events, time, devices, status } = context;
+  const configs = store.collection<{ hash: string; config: HubConfig }>('config');
+
+  const sender = createSender(context);
+  const availability = watchAvailability(context);
+  const network = createNetwork(context, availability);
+  const actions = createActions(context, sender);
+  const offAfter = createOffAfter(context, actions);
+
+  events.emit('config', configs.get('current')?.config ?? null);
+  time.start();
+
+  const uplink = startUplink(context, {
+    server,
+    secret,
+    command: createCommandHandler(context, { sender, actions, offAfter }),
+    pair: network.pair,
+    configHash: () => configs.get('current')?.hash ?? null,
+    configure(message) {
+      const previous = configs.get('current');
+      network.removeAll(message.config.removals);
+      if (message.hash === previous?.hash)
+        return;
+      if (message.config.homeId !== previous?.config.homeId)
+        network.introduce();
+      configs.set('current', message);
+      events.emit('config', message.config);
+      store.flush();
+    },
+    release() {
+      network.forget();
+      events.emit('config', null);
+    },
+  });
+
+  function setRadioReady(ready: boolean): void {
+    status.radioReady = ready;
+    events.emit('radio');
+  }
+
+  radio.start({
+    ready(nodes) {
+      setRadioReady(true);
+      network.ready(nodes);
+    },
+    lost: () => setRadioReady(false),
+    pairing: news => events.emit('pairing', news),
+    joined: network.joined,
+    left: availability.left,
+    powered: ieee => devices.of(ieee).forEach(device => events.emit('powered', device)),
+    heard: availability.heard,
+    readings: createReadingsHandler(context, sender),
+  });
+
+  return {
+    id: hubIdOf(secret),
+    socket: uplink.socket,
+    async stop() {
+      if (status.stopped)
+        return;
+      status.stopped = true;
+      events.removeAllListeners();
+      time.stop();
+      uplink.stop();
+      sender.stop();
+      await radio.stop();
+      // Lets the work that was cut short record its outcome.
+      await setImmediate();
+      store.flush();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import type { Traits } from '@porchlight/contract/devices';
+import type { Address } from '@porchlight/contract/values';
+import type { StatePatch } from '@porchlight/domain/device-state';
+import type { HubContext } from '../context';
+import type { RadioNode } from '../radio';
+import { addressKey } from '@porchlight/contract/values';
+
+type KnownState = StatePatch & { battery?: number; online?: boolean };
+
+export type Device = {
+  key: string;
+  address: Address;
+  node: RadioNode;
+  traits: Traits;
+  /** What the server was last told. */
+  state: KnownState;
+};
+
+export type Registry = ReturnType<typeof createRegistry>;
+
+export function createRegistry({ store, events }: Pick<HubContext, 'store' | 'events'>) {
+  const nodes = store.collection<RadioNode>('nodes');
+  const states = store.collection<KnownState>('states');
+  const devices = new Map<string, Device>();
+
+  function index(node: RadioNode): void {
+    for (const traits of node.endpoints) {
+      const address = { ieee: node.ieee, endpoint: traits.endpoint };
+      const key = addressKey(address);
+      devices.set(key, Object.assign(devices.get(key) ?? { key, address, state: states.get(key) ?? {} }, { node, traits }));
+    }
+  }
+
+  function forget(device: Device): void {
+    devices.delete(device.key);
+    states.delete(device.key);
+    events.emit('forgotten', device);
+  }
+
+  const at = (address: Address): Device | undefined => devices.get(addressKey(address));
+  const of = (ieee: string): Device[] => nodes.get(ieee)?.endpoints.flatMap(({ endpoint }) => at({ ieee, endpoint }) ?? []) ?? [];
+  nodes.forEach(index);
+
+  return {
+    at,
+    of,
+    byKey: devices as ReadonlyMap<string, Device>,
+    nodes: nodes as ReadonlyMap<string, RadioNode>,
+    put(node: RadioNode): void {
+      of(node.ieee).filter(({ address }) => !node.endpoints.some(({ endpoint }) => endpoint === address.endpoint)).forEach(forget);
+      nodes.set(node.ieee, node);
+      index(node);
+    },
+    remove(ieee: string): void {
+      of(ieee).forEach(forget);
+      nodes.delete(ieee);
+    },
+    saveState: (device: Device): void => void states.set(device.key, device.state),
+  };
+}

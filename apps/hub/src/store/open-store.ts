@@ -1,0 +1,52 @@
+import type { Log } from '../log';
+import Database from 'libsql';
+import { silentLog } from '../log';
+import { migrate } from './migrations';
+import { createOutboxTable } from './outbox-table';
+import { createRecords } from './records';
+import { createWriter } from './writer';
+
+/** What belongs to the hub itself, and stays when it forgets its home. */
+type Own = {
+  secret: string;
+  /** The latest time that the hub has seen. */
+  lastTime: number;
+  /** The server has yet to hear of a reset. */
+  resetUntold: boolean;
+  /** The radio has yet to forget the last home's network. */
+  networkStale: boolean;
+};
+
+const OWN = 'own';
+
+export type Store = ReturnType<typeof openStore>;
+
+export function openStore(file: string, log: Log = silentLog) {
+  const db = new Database(file);
+  db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -500;');
+  migrate(db);
+  const writer = createWriter(db, log);
+  const records = createRecords(db, writer);
+  const outbox = createOutboxTable(db, writer);
+  const own = records.collection<unknown>(OWN);
+
+  return {
+    outbox,
+    collection: records.collection,
+    events: writer.events,
+    flush: writer.flush,
+    own: {
+      get: <Key extends keyof Own>(key: Key) => own.get(key) as Own[Key] | undefined,
+      set: <Key extends keyof Own>(key: Key, value: Own[Key]): void => void own.set(key, value),
+    },
+    forgetHome(): void {
+      records.clearAllBut(OWN);
+      outbox.clear();
+      own.set('networkStale', true);
+    },
+    close(): void {
+      writer.close();
+      db.close();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+// The hub works from memory and writes behind, so neither a slow disk nor a full one holds up the house.
+import type { Database } from 'libsql';
+import type { Log } from '../log';
+import { EventEmitter } from 'node:events';
+
+// Long enough for a scene's frames to leave first, and for their reports to share one write.
+const WRITE_DELAY = 20;
+const RETRY_DELAY = 5000;
+
+/** `write` may be rolled back, so a part lets go of its changes only in `written`. */
+type Part = { write: () => void; written: () => void };
+
+export type Writer = ReturnType<typeof createWriter>;
+
+export function createWriter(db: Database, log: Log) {
+  const parts: Part[] = [];
+  /** `flushed` follows every attempt, also one that failed. */
+  const events = new EventEmitter<{ flushed: [] }>();
+  let timer: NodeJS.Timeout | undefined;
+  let retry: NodeJS.Timeout | undefined;
+
+  function commit(): void {
+    try {
+      db.exec('begin immediate');
+      parts.forEach(part => part.write());
+      db.exec('commit');
+    }
+    finally {
+      if (db.inTransaction)
+        db.exec('rollback');
+    }
+    parts.forEach(part => part.written());
+  }
+
+  /** Answers whether everything is on the disk. */
+  function flush(): boolean {
+    const wasFailing = retry !== undefined;
+    clearTimeout(retry);
+    try {
+      commit();
+      retry = undefined;
+      if (wasFailing)
+        log.info('The hub can write to its disk again');
+    }
+    catch (error) {
+      retry = setTimeout(flush, RETRY_DELAY);
+      if (!wasFailing)
+        log.error(`The hub cannot write to its disk, and runs from memory until it can: ${String(error)}`);
+    }
+    return retry === undefined;
+  }
+
+  return {
+    events,
+    flush,
+    add: (part: Part): void => void parts.push(part),
+    schedule(): void {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        if (!retry)
+          flush();
+        events.emit('flushed');
+      }, WRITE_DELAY);
+    },
+    close(): void {
+      flush();
+      clearTimeout(timer);
+      clearTimeout(retry);
+    },
+  };
+}
