@@ -44,6 +44,8 @@ export type HubEvents = EventEmitter<{
   linked: [];
   /** The outbox holds something that a person is waiting for. */
   urgent: [];
+  /** Whatever is held back belongs in the outbox now. */
+  flush: [];
 }>;
 
 /** What every part of the hub is handed. */

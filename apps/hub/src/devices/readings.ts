@@ -10,7 +10,7 @@ import { readingsAfter } from './changes';
 import { BY_HAND, BY_SENSOR, isNews, report } from './report';
 
 /** How long after its answer a bulb may still be on its way to what it was told. */
-export const FADE = 3 * SECOND;
+const FADE = 3 * SECOND;
 
 export function createReadingsHandler(context: HubContext, sender: Sender): RadioListener['readings'] {
   const { devices, events, time } = context;
@@ -45,10 +45,11 @@ export function createReadingsHandler(context: HubContext, sender: Sender): Radi
         events.emit('press', device, reading.value);
         return BY_HAND;
       case 'motion':
-        if (!reading.value && !news)
-          return null;
-        events.emit('sensed', device, reading.value ? 'motion' : 'clear');
-        return BY_SENSOR;
+        if (reading.value || device.state.motion)
+          events.emit('sensed', device, reading.value ? 'motion' : 'clear');
+        return reading.value || news
+          ? BY_SENSOR
+          : null;
       case 'contactOpen':
         // A door that is found closed has not just been closed.
         if (reading.value !== (device.state.contactOpen ?? false))

@@ -4,9 +4,11 @@ import type { HubContext } from '../context';
 import type { Change } from '../radio';
 import type { Device } from './registry';
 import type { Origin } from './report';
-import { TIMINGS } from '@porchlight/contract/limits';
+import { SECOND, TIMINGS } from '@porchlight/contract/limits';
 import { readingsAfter } from './changes';
 import { isNews, report } from './report';
+
+const SLOWEST_ANSWER = SECOND;
 
 export type SendOptions = {
   origin: Origin;
@@ -37,9 +39,11 @@ export function createSender(context: HubContext) {
   /** The first of a device's jobs is with the radio. */
   const queues = new Map<Device, Job[]>();
   const lastSent = new WeakMap<Device, Job>();
+  const unansweredSince = new WeakMap<Device, number>();
 
   function takeIn(device: Device, job: Job): void {
     job.answeredAt = time.monotonic();
+    unansweredSince.delete(device);
     for (const reading of readingsAfter(job.change)) {
       const attr = reading.attr as keyof Device['state'];
       const reportedMeanwhile = device.state[attr] !== job.before?.[attr];
@@ -57,6 +61,7 @@ export function createSender(context: HubContext) {
       return finish(device, job, false);
     job.before = { ...device.state };
     lastSent.set(device, job);
+    unansweredSince.set(device, unansweredSince.get(device) ?? time.monotonic());
     radio.send(device.address, job.change, { within, background: job.background }).then(() => {
       // An answer after the deadline comes too late for the outcome, but it is still the truth.
       if (!status.stopped && devices.byKey.get(device.key) === device)
@@ -108,6 +113,7 @@ export function createSender(context: HubContext) {
       job.cancelExpiry = clock.after(job.deadline - time.monotonic(), () => finish(device, job, false));
   }
 
+  events.on('frame', device => unansweredSince.delete(device));
   events.on('forgotten', abandon);
 
   return {
@@ -122,9 +128,13 @@ export function createSender(context: HubContext) {
       }));
     },
     isBusy: (device: Device): boolean => queues.has(device),
+    /** False for a device that is offline, or has left its last change unanswered for longer than a live one would. */
+    answers(device: Device): boolean {
+      return device.state.online === true && time.monotonic() - (unansweredSince.get(device) ?? Infinity) < SLOWEST_ANSWER;
+    },
     lastSent: (device: Device): Readonly<Job> | undefined => lastSent.get(device),
     /** How the device will be once all that is on its way has arrived. */
-    intended(device: Device): Pick<Device['state'], 'on' | 'level'> {
+    intended(device: Device): Pick<Device['state'], 'on' | 'level' | 'ctKelvin'> {
       return Object.assign({}, device.state, ...(queues.get(device) ?? []).map(job => job.change));
     },
     stop: (): void => [
