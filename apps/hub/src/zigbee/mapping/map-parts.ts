@@ -164,7 +164,7 @@ export function mapParts(definition: Definition, device: Models.Device): Part[] 
       : ['light'], findEndpoint),
     ...findSensors(exposes, findEndpoint),
   ];
-  if (found.length === 0 && switchesOutlets)
+  if (found.length === 0 && !exposes.some(({ type }) => type === 'switch' || type === 'fan'))
     found.push(...findRemote(exposes, findEndpoint));
 
   const battery = findMeasure(exposes, '%', ['battery']);

@@ -13,6 +13,12 @@ export type Target = { node: Node; part: Part; device: Models.Device };
 type Step = { field: Field; value: unknown };
 
 const IDENTIFY_SECONDS = 3;
+/** Some converters cannot dim a lamp without its present look, and some leave out "on" unless they believe it off. */
+const UNTIL_KNOWN = {
+  state: 'OFF',
+  brightness: 254,
+  color: { hue: 0, saturation: 0 },
+};
 
 function wordFor<Value>(choice: Choice<Value> | undefined, value: Value): unknown {
   for (const [word, meaning] of choice?.words ?? []) {
@@ -65,8 +71,12 @@ function metaOf({ node, part, device }: Target, field: Field, message: Values): 
     mapped: node.definition,
     options: CONVERTER_OPTIONS,
     endpoint_name: field.endpointName,
-    // Some converters leave out "on" unless they believe that the lamp is off.
-    state: { ...node.state, state: (on && node.state[on.property]) ?? 'OFF', brightness: level && node.state[level.property] },
+    state: {
+      color: UNTIL_KNOWN.color,
+      ...node.state,
+      state: (on && node.state[on.property]) ?? UNTIL_KNOWN.state,
+      brightness: (level && node.state[level.property]) ?? UNTIL_KNOWN.brightness,
+    },
     publish: node.publish,
     deviceExposesChanged: () => remap(node),
   };

@@ -19,8 +19,14 @@ export type Node = {
   publish: (values: Values) => void;
 };
 
-/** The hub clears a pulsing sensor itself, on a timer that outlives a restart, and a colour is never passed off as a white. */
-export const CONVERTER_OPTIONS = { occupancy_timeout: 0, color_sync: false };
+export const CONVERTER_OPTIONS = {
+  // The hub clears a pulsing sensor itself, on a timer that outlives a restart.
+  occupancy_timeout: 0,
+  // Motion in daylight matters too, when nobody should be home.
+  illuminance_below_threshold_check: false,
+  // A colour is never passed off as its nearest white.
+  color_sync: false,
+};
 
 export function createNode(device: Models.Device, definition: Definition, publish: (node: Node, values: Values) => void): Node {
   const parts = mapParts(definition, device);
