@@ -138,6 +138,17 @@ const models = {
     powerOn: true,
     fadeDeaf: true,
   },
+  unlistedBulb: {
+    ...WHITE_BULB,
+    manufacturerName: 'Unbranded',
+    vendor: 'Unbranded',
+    modelId: 'Standard white bulb',
+    model: 'Standard white bulb',
+    product: 'Unbranded white bulb',
+    note: 'Follows the standard, and is in no catalogue',
+    mireds: { min: 153, max: 454 },
+    powerOn: true,
+  },
   outlet: {
     ...INNR,
     ...METERED_PLUG,
