@@ -19,3 +19,15 @@ export type Services = {
   tokenStore: TokenStore;
   push?: PushService;
 };
+
+let provided: Services | undefined;
+
+export function provideServices(services: Services): void {
+  provided = services;
+}
+
+export function getServices(): Services {
+  if (!provided)
+    throw new Error('createApp has not been called');
+  return provided;
+}

@@ -1,4 +1,6 @@
 import type { Feature } from '@/navigation/feature';
+import { SignInScreen } from './sign-in-screen';
+import { SignUpScreen } from './sign-up-screen';
 
 export type AuthParams = {
   SignIn: undefined;
@@ -6,5 +8,8 @@ export type AuthParams = {
 };
 
 export const authFeature: Feature<AuthParams> = {
-  screens: {},
+  screens: {
+    SignIn: { component: SignInScreen, access: 'signedOut', path: 'sign-in' },
+    SignUp: { component: SignUpScreen, access: 'signedOut', path: 'sign-up' },
+  },
 };

@@ -1,5 +1,4 @@
 import type { Feature } from '@/navigation/feature';
+import { HomeScreen } from './home-screen';
 
-export const homeFeature: Feature<object> = {
-  screens: {},
-};
+export const homeFeature: Feature<object> = { tab: HomeScreen, screens: {} };

@@ -1,0 +1,46 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+import { useEffect, useState } from 'react';
+import { useHomeCache } from '@/stores/home-store';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+export function serverNow(): number {
+  return Date.now() + useHomeCache.getState().clockOffset;
+}
+
+export function useServerNow(everyMs: number): number {
+  const offset = useHomeCache(cache => cache.clockOffset);
+  const [phoneNow, setPhoneNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setPhoneNow(Date.now()), everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs]);
+  return phoneNow + offset;
+}
+
+export function phoneTimeZone(): string {
+  return dayjs.tz.guess();
+}
+
+const wallClocks = new Map<string, Intl.DateTimeFormat>();
+
+/** dayjs's own `tz()` has the engine parse a US date in the phone's zone, which is an hour off where that zone skips one. */
+export function formatInZone(instant: string | number, timeZone: string, pattern: string): string {
+  const clock = wallClocks.get(timeZone)
+    ?? new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      second: '2-digit',
+    });
+  wallClocks.set(timeZone, clock);
+  const [month = 0, day, year = 0, hour = 0, minute, second] = clock.format(new Date(instant)).split(/\D+/).map(Number);
+  return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute, second)).format(pattern);
+}
