@@ -1,9 +1,11 @@
 import type { PowerOn } from '@porchlight/contract/values';
-import type { Clock } from '@porchlight/domain/clock';
+import type { Cancel, Clock } from '@porchlight/domain/clock';
 import type { EventEmitter } from 'node:events';
 import type { Kind, Model } from './models';
-import { HOUR } from '@porchlight/contract/limits';
+import { HOUR, SECOND } from '@porchlight/contract/limits';
 import { MODELS } from './models';
+
+const IN_VIEW_FOR = 10 * SECOND;
 
 /** One endpoint, in the contract's units. Fractions are kept, and so is a white beyond 2200–6500 K. */
 export type TrueState = {
@@ -80,6 +82,7 @@ export class VirtualDevice {
   readonly #events: Pick<EventEmitter<DeviceEvents>, 'emit'>;
   readonly #clock: Clock;
   #meteredAt: number;
+  #stopWalking?: Cancel;
 
   constructor(memory: DeviceMemory, events: Pick<EventEmitter<DeviceEvents>, 'emit'>, clock: Clock) {
     this.kind = memory.kind;
@@ -138,14 +141,13 @@ export class VirtualDevice {
   /** As `set`, but nobody is told. Answers with what the device made of it. */
   setQuietly(wanted: TrueState, endpoint = this.endpoint): TrueState {
     this.#runMeter();
+    if (wanted.motion !== undefined)
+      this.rest();
     const patch = {
       ...wanted,
       ...this.#colourAfter(wanted),
     };
-    if (wanted.watts) {
-      this.#loads[endpoint] = wanted.watts;
-    }
-    else if (wanted.on !== undefined && this.model.capabilities.includes('power')) {
+    if (wanted.on !== undefined && wanted.watts === undefined && this.model.capabilities.includes('power')) {
       patch.watts = wanted.on
         ? this.#loads[endpoint] ?? 0
         : 0;
@@ -157,11 +159,26 @@ export class VirtualDevice {
     return patch;
   }
 
+  loadOn(endpoint: number): number {
+    return this.#loads[endpoint] ?? 0;
+  }
+
   /** Plugs an appliance of so many watts into an outlet. */
   plugIn(watts: number, endpoint = this.endpoint): void {
     this.#loads[endpoint] = watts;
     if (this.stateOf(endpoint).on && this.model.capabilities.includes('power'))
       this.set({ watts }, endpoint);
+  }
+
+  /** Motion now, and stillness a few seconds on. */
+  walkPast(): void {
+    this.set({ motion: true });
+    this.#stopWalking = this.#clock.after(IN_VIEW_FOR, () => this.set({ motion: false }));
+  }
+
+  /** Leaves nothing waiting on the clock. */
+  rest(): void {
+    this.#stopWalking?.();
   }
 
   press(action: string): void {

@@ -44,6 +44,9 @@ export function createHouse(clock: Clock = systemClock): House {
         events.emit('pairing', device);
       return device;
     },
-    close: () => routines.forEach(cancel => cancel()),
+    close() {
+      routines.forEach(cancel => cancel());
+      devices.forEach(device => device.rest());
+    },
   };
 }

@@ -43,7 +43,16 @@ export function createVirtualRadio(house: House): VirtualRadio {
   }
 
   function readBack(device: VirtualDevice): void {
-    device.model.endpoints.forEach(endpoint => tell(device, endpoint, device.stateOf(endpoint)));
+    for (const endpoint of device.model.endpoints) {
+      // An empty outlet leaves its measurements to whatever is replayed for it.
+      const measurements = device.loadOn(endpoint) > 0
+        ? {}
+        : { watts: undefined, meterKwh: undefined };
+      tell(device, endpoint, {
+        ...device.stateOf(endpoint),
+        ...measurements,
+      });
+    }
   }
 
   function admit(device: VirtualDevice): void {
@@ -71,7 +80,11 @@ export function createVirtualRadio(house: House): VirtualRadio {
   }
 
   events.on('pairing', admit);
-  events.on('power', readBack);
+  events.on('power', (device) => {
+    if (inReach(device))
+      listener?.powered(device.ieee);
+    readBack(device);
+  });
   events.on('reset', device => plugged && listener?.left(device.ieee));
   events.on('change', (device, endpoint, patch) => {
     if (!device.model.silent && !(device.model.pulses && patch.motion === false))
