@@ -1,6 +1,7 @@
 import type { HubConfig } from '@porchlight/contract/hub-config';
 import type { Clock } from '@porchlight/domain/clock';
 import type { HubContext, HubEvents } from './context';
+import type { Machine } from './hub-time';
 import type { Log } from './log';
 import type { Radio } from './radio';
 import type { Store } from './store/open-store';
@@ -9,12 +10,18 @@ import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { hubIdOf } from '@porchlight/domain/hub-id';
 import { createActions } from './automations/actions';
+import { runNaturalLighting } from './automations/natural-lighting';
 import { createOffAfter } from './automations/off-after';
+import { runRemotes } from './automations/remotes';
+import { runRules } from './automations/rules';
+import { runTimers } from './automations/timers';
 import { watchAvailability } from './devices/availability';
+import { supplyMotionClears } from './devices/motion-clears';
 import { createNetwork } from './devices/network';
 import { createReadingsHandler } from './devices/readings';
 import { createRegistry } from './devices/registry';
 import { createSender } from './devices/sender';
+import { trackEnergy } from './energy/track-energy';
 import { createHubTime } from './hub-time';
 import { ensureSecret } from './identity';
 import { silentLog } from './log';
@@ -23,22 +30,27 @@ import { createOutbox } from './uplink/outbox';
 import { checkServerUrl } from './uplink/server-url';
 import { startUplink } from './uplink/uplink';
 
-type HubOptions = {
+type HubOptions = Machine & {
   radio: Radio;
   /** Whoever opened it closes it, after `stop`. */
   store: Store;
   clock: Clock;
-  /** Milliseconds that run on evenly when `clock` is set. Without it, setting `clock` counts as time passing. */
-  monotonic?: () => number;
   serverUrl: string;
   log?: Log;
 };
 
-export type Hub = { id: string; socket: HubSocket; stop: () => Promise<void> };
+export type Hub = {
+  id: string;
+  socket: HubSocket;
+  /** Resolves once the server has all that the hub knows, or the link is down. */
+  flush: () => Promise<void>;
+  stop: () => Promise<void>;
+};
 
-function createContext({ radio, store, clock, monotonic = clock.now, log = silentLog }: HubOptions): HubContext {
+function createContext({ radio, store, clock, log = silentLog, ...machine }: HubOptions): HubContext {
   const events: HubEvents = new EventEmitter();
-  const time = createHubTime({ clock, store, events }, monotonic);
+  events.setMaxListeners(0);
+  const time = createHubTime({ clock, store, events }, machine);
   const outbox = createOutbox({ store, time, events });
   const devices = createRegistry({ store, events });
   return {
@@ -66,6 +78,12 @@ export function createHub(options: HubOptions): Hub {
   const network = createNetwork(context, availability);
   const actions = createActions(context, sender);
   const offAfter = createOffAfter(context, actions);
+  runRules(context, actions);
+  runTimers(context, actions);
+  runRemotes(context, actions, sender);
+  runNaturalLighting(context, sender);
+  supplyMotionClears(context);
+  trackEnergy(context);
 
   events.emit('config', configs.get('current')?.config ?? null);
   time.start();
@@ -115,10 +133,12 @@ export function createHub(options: HubOptions): Hub {
   return {
     id: hubIdOf(secret),
     socket: uplink.socket,
+    flush: uplink.flush,
     async stop() {
       if (status.stopped)
         return;
       status.stopped = true;
+      events.emit('flush');
       events.removeAllListeners();
       time.stop();
       uplink.stop();

@@ -7,12 +7,21 @@ import { MINUTE, SECOND } from '@porchlight/contract/limits';
 const BEFORE_ANY_HUB = Date.UTC(2025, 0, 1);
 const JUMP = 2 * SECOND;
 
+export type Machine = {
+  /** Milliseconds that run on evenly when the clock is set. Without it, setting the clock counts as time passing. */
+  monotonic?: () => number;
+  /** What the clock read when the machine started, if no battery clock or time service is known to have set it. */
+  unsetSince?: number;
+};
+
 export type HubTime = ReturnType<typeof createHubTime>;
 
-export function createHubTime({ clock, store, events }: Pick<HubContext, 'clock' | 'store' | 'events'>, monotonic: () => number) {
+export function createHubTime({ clock, store, events }: Pick<HubContext, 'clock' | 'store' | 'events'>, { monotonic = clock.now, unsetSince }: Machine) {
   const lastSeen = store.own.get('lastTime') ?? BEFORE_ANY_HUB;
   let lastWall = clock.now();
-  let basis: 'none' | 'machine' | 'server' = lastWall >= lastSeen - JUMP
+  // After a power cut a Raspberry Pi carries on from the time that it last saved, which looks right and is not.
+  const resumed = unsetSince !== undefined && Math.abs(unsetSince - lastSeen) < 2 * MINUTE;
+  let basis: 'none' | 'machine' | 'server' = lastWall >= lastSeen - JUMP && !resumed
     ? 'machine'
     : 'none';
   let offset = lastSeen - monotonic();

@@ -127,7 +127,6 @@ export function createNetwork(context: HubContext, availability: Availability) {
         ...devices.nodes.keys(),
       ].forEach(devices.remove);
       store.forgetHome();
-      store.flush();
       void forgetStaleNetwork();
     },
   };

@@ -23,7 +23,7 @@ export type Store = ReturnType<typeof openStore>;
 
 export function openStore(file: string, log: Log = silentLog) {
   const db = new Database(file);
-  db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -500;');
+  db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -500;');
   migrate(db);
   const writer = createWriter(db, log);
   const records = createRecords(db, writer);
@@ -43,6 +43,9 @@ export function openStore(file: string, log: Log = silentLog) {
       records.clearAllBut(OWN);
       outbox.clear();
       own.set('networkStale', true);
+      // The log of recent writes would still hold the home.
+      if (writer.flush())
+        db.exec('pragma wal_checkpoint(truncate)');
     },
     close(): void {
       writer.close();

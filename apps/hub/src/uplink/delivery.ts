@@ -8,16 +8,21 @@ import { addressKey } from '@porchlight/contract/values';
 const LIVE_EVERY = SECOND / 10;
 
 /** Sends the outbox one batch at a time, and live readings beside it. */
-export function startDelivery({ outbox, store, events, status }: HubContext, socket: HubSocket, expectReply: ExpectReply): () => void {
+export function startDelivery({ outbox, store, events, status }: HubContext, socket: HubSocket, expectReply: ExpectReply) {
   const live = new Map<string, LiveReport>();
+  const awaitingEmpty: (() => void)[] = [];
   let busy = false;
   let pause: NodeJS.Timeout | undefined;
   let liveTimer: NodeJS.Timeout | undefined;
 
+  const release = (): void => awaitingEmpty.splice(0).forEach(resolve => resolve());
+
   function drain(): void {
-    const batch = status.linked && !busy && outbox.nextBatch();
-    if (!batch)
+    if (status.linked && busy)
       return;
+    const batch = status.linked && outbox.nextBatch();
+    if (!batch)
+      return release();
     busy = true;
     socket.emit('outbox', batch, expectReply(({ stored }) => {
       if (stored) {
@@ -37,7 +42,8 @@ export function startDelivery({ outbox, store, events, status }: HubContext, soc
   }
 
   function sendLive(): void {
-    if (status.linked) {
+    clearTimeout(liveTimer);
+    if (status.linked && live.size > 0) {
       socket.emit('live', [
         ...live.values(),
       ]);
@@ -46,6 +52,7 @@ export function startDelivery({ outbox, store, events, status }: HubContext, soc
     liveTimer = undefined;
   }
 
+  socket.on('disconnect', release);
   store.events.on('flushed', drain);
   events.on('urgent', drain);
   events.on('linked', resume);
@@ -54,9 +61,17 @@ export function startDelivery({ outbox, store, events, status }: HubContext, soc
     liveTimer ??= setTimeout(sendLive, LIVE_EVERY);
   });
 
-  return () => {
-    store.events.off('flushed', drain);
-    clearTimeout(pause);
-    clearTimeout(liveTimer);
+  return {
+    flush: (): Promise<void> => new Promise((resolve) => {
+      events.emit('flush');
+      sendLive();
+      awaitingEmpty.push(resolve);
+      drain();
+    }),
+    stop(): void {
+      store.events.off('flushed', drain);
+      clearTimeout(pause);
+      clearTimeout(liveTimer);
+    },
   };
 }

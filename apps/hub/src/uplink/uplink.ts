@@ -2,7 +2,6 @@ import type { HubConfig } from '@porchlight/contract/hub-config';
 import type { HubCommand } from '@porchlight/contract/hub-socket';
 import type * as z from 'zod';
 import type { HubContext } from '../context';
-import type { HubSocket } from './socket';
 import { configMessageSchema, hubCommandSchema, pairingMessageSchema, welcomeSchema } from '@porchlight/contract/hub-socket';
 import { SECOND, TIMINGS } from '@porchlight/contract/limits';
 import { every } from '@porchlight/domain/clock';
@@ -24,7 +23,7 @@ type UplinkOptions = {
   release: () => void;
 };
 
-export function startUplink(context: HubContext, options: UplinkOptions): { socket: HubSocket; stop: () => void } {
+export function startUplink(context: HubContext, options: UplinkOptions) {
   const { store, time, clock, events, status, log } = context;
   const { socket, hangUp } = dial(options.server, () => ({
     secret: options.secret,
@@ -32,7 +31,7 @@ export function startUplink(context: HubContext, options: UplinkOptions): { sock
     ...(store.own.get('resetUntold') && { reset: true }),
   }), log);
   const expectReply = createWatchdog(socket);
-  const stopDelivery = startDelivery(context, socket, expectReply);
+  const delivery = startDelivery(context, socket, expectReply);
 
   function heartbeat(): void {
     if (!status.linked)
@@ -95,9 +94,10 @@ export function startUplink(context: HubContext, options: UplinkOptions): { sock
 
   return {
     socket,
+    flush: delivery.flush,
     stop() {
       stopHeartbeat();
-      stopDelivery();
+      delivery.stop();
       hangUp();
     },
   };
