@@ -3,7 +3,8 @@ import { KELVIN, LIMITS } from './limits';
 
 export const idSchema = z.guid('That is not an id').toLowerCase();
 export const idParams = z.object({ id: idSchema });
-export const instantSchema = z.iso.datetime();
+/** Years 1000 to 2999, which the database and every calendar agree on. */
+export const instantSchema = z.iso.datetime().max(30).regex(/^[12]/);
 export const ieeeSchema = z.string().regex(/^[0-9a-f]{16}$/);
 
 /** A device is one endpoint of one Zigbee address. */

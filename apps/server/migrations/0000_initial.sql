@@ -1,0 +1,251 @@
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"password" text,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp (3) with time zone,
+	"refresh_token_expires_at" timestamp (3) with time zone,
+	"scope" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"image" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"targets" uuid[] NOT NULL,
+	"action" text NOT NULL,
+	"scene_id" uuid,
+	"enabled" boolean NOT NULL,
+	"flag" text,
+	"last_run" timestamp (3) with time zone,
+	"sensor_id" uuid,
+	"event" text NOT NULL,
+	"no_motion_min" integer,
+	"then_off_min" integer,
+	"window_start" text,
+	"window_end" text,
+	"away_only" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "timers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"targets" uuid[] NOT NULL,
+	"action" text NOT NULL,
+	"scene_id" uuid,
+	"enabled" boolean NOT NULL,
+	"flag" text,
+	"last_run" timestamp (3) with time zone,
+	"kind" text NOT NULL,
+	"time" text,
+	"offset_min" integer NOT NULL,
+	"days" integer[] NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "commands" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"hub_id" text NOT NULL,
+	"device_id" uuid,
+	"scene_id" uuid,
+	"payload" json NOT NULL,
+	"targets" uuid[] NOT NULL,
+	"telling" json,
+	"source" text NOT NULL,
+	"user_id" uuid,
+	"actor" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"error" text,
+	"failed_device_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"room_id" uuid,
+	"zigbee_ieee" text NOT NULL,
+	"endpoint" integer NOT NULL,
+	"name" text NOT NULL,
+	"vendor" text NOT NULL,
+	"model" text NOT NULL,
+	"type" text NOT NULL,
+	"capabilities" json NOT NULL,
+	"ct_range" json,
+	"power_on_choices" json NOT NULL,
+	"can_identify" boolean NOT NULL,
+	"protected" boolean DEFAULT false NOT NULL,
+	"targets" json DEFAULT '[]'::json NOT NULL,
+	"buttons" json DEFAULT '[]'::json NOT NULL,
+	"natural_since" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"online" boolean DEFAULT true NOT NULL,
+	"battery" integer,
+	"battery_low" boolean DEFAULT false NOT NULL,
+	"state" json NOT NULL,
+	"gesture" json,
+	CONSTRAINT "devices_homeId_zigbeeIeee_endpoint_unique" UNIQUE("home_id","zigbee_ieee","endpoint")
+);
+--> statement-breakpoint
+CREATE TABLE "energy_samples" (
+	"device_id" uuid NOT NULL,
+	"hour_start" timestamp (3) with time zone NOT NULL,
+	"kwh" double precision NOT NULL,
+	CONSTRAINT "energy_samples_device_id_hour_start_pk" PRIMARY KEY("device_id","hour_start")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"device_id" uuid,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"topic" text NOT NULL,
+	"summary" text NOT NULL,
+	"user_id" uuid,
+	"actor" text,
+	"echo" boolean DEFAULT false NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "homes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"hub_id" text,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"mode" text DEFAULT 'home' NOT NULL,
+	"tariff_per_kwh" double precision,
+	"currency" text DEFAULT 'EUR' NOT NULL,
+	"removals" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "homes_hubId_unique" UNIQUE("hub_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hubs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"secret_hash" text NOT NULL,
+	"firmware" text NOT NULL,
+	"online" boolean NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"last_seen" timestamp (3) with time zone NOT NULL,
+	"radio_ready" boolean DEFAULT true NOT NULL,
+	"pairing_until" timestamp (3) with time zone,
+	"config" json,
+	"config_hash" text,
+	"confirmed_hash" text,
+	"release_pending" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox_cursors" (
+	"hub_id" text NOT NULL,
+	"run_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	CONSTRAINT "outbox_cursors_hub_id_run_id_pk" PRIMARY KEY("hub_id","run_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "memberships_userId_homeId_unique" UNIQUE("user_id","home_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scenes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"home_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"items" json NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rules" ADD CONSTRAINT "rules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timers" ADD CONSTRAINT "timers_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "energy_samples" ADD CONSTRAINT "energy_samples_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homes" ADD CONSTRAINT "homes_hub_id_hubs_id_fk" FOREIGN KEY ("hub_id") REFERENCES "public"."hubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox_cursors" ADD CONSTRAINT "outbox_cursors_hub_id_hubs_id_fk" FOREIGN KEY ("hub_id") REFERENCES "public"."hubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scenes" ADD CONSTRAINT "scenes_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "rules_home_id_index" ON "rules" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "timers_home_id_index" ON "timers" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "commands_open" ON "commands" USING btree ("created_at") WHERE status in ('pending', 'sent');--> statement-breakpoint
+CREATE INDEX "commands_home_id_created_at_index" ON "commands" USING btree ("home_id","created_at");--> statement-breakpoint
+CREATE INDEX "commands_user_id_index" ON "commands" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_room_id_index" ON "devices" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "events_of_home" ON "events" USING btree ("home_id","at","id") WHERE not "events"."echo";--> statement-breakpoint
+CREATE INDEX "events_of_device" ON "events" USING btree ("device_id","at","id");--> statement-breakpoint
+CREATE INDEX "events_of_user" ON "events" USING btree ("user_id") WHERE "events"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "memberships_home_id_index" ON "memberships" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "scenes_home_id_index" ON "scenes" USING btree ("home_id");

@@ -1,0 +1,24 @@
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { addAccounts } from './accounts/routes';
+import { addAutomations } from './automations/routes';
+import { addCommands } from './commands/routes';
+import { addDevices } from './devices/routes';
+import { addHealth } from './health/routes';
+import { addHomes } from './homes/routes';
+import { addHubs } from './hubs/routes';
+import { addRooms } from './rooms/routes';
+import { addScenes } from './scenes/routes';
+
+/** Each adds its routes, jobs and observers. */
+export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
+  addAccounts,
+  addAutomations,
+  addCommands,
+  addDevices,
+  addHealth,
+  addHomes,
+  addHubs,
+  addRooms,
+  addScenes,
+];
