@@ -5,7 +5,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS, SECOND } from '@porchlight/contract/limits';
-import { fastify } from 'fastify';
+import { fastify, LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import manifest from '../../package.json';
 import { ApiError, found, SERVER_FAULT } from './errors';
@@ -30,7 +30,7 @@ export async function createHttp(settings: Settings, log: FastifyBaseLogger): Pr
   const http = fastify({
     loggerInstance: log,
     // Addresses hold mailed codes and OAuth state.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 30 * SECOND,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
