@@ -11,5 +11,6 @@ export const PAINT = {
   limeLight: '#ecfccb',
   limeDark: '#65a30d',
   amber: '#f59e0b',
+  dusk: '#2a2140',
   night: '#09090b',
 } as const;

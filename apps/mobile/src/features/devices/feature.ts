@@ -1,9 +1,12 @@
 import type { Feature } from '@/navigation/feature';
+import { DeviceDetailScreen } from './device-detail-screen';
 
 export type DevicesParams = {
   DeviceDetail: { deviceId: string };
 };
 
 export const devicesFeature: Feature<DevicesParams> = {
-  screens: {},
+  screens: {
+    DeviceDetail: { component: DeviceDetailScreen, access: 'member', path: 'devices/:deviceId' },
+  },
 };
