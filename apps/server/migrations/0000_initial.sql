@@ -243,8 +243,10 @@ CREATE INDEX "commands_open" ON "commands" USING btree ("created_at") WHERE stat
 CREATE INDEX "commands_home_id_created_at_index" ON "commands" USING btree ("home_id","created_at");--> statement-breakpoint
 CREATE INDEX "commands_user_id_index" ON "commands" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_room_id_index" ON "devices" USING btree ("room_id");--> statement-breakpoint
-CREATE INDEX "events_of_home" ON "events" USING btree ("home_id","at","id") WHERE not "events"."echo";--> statement-breakpoint
+CREATE INDEX "events_of_home" ON "events" USING btree ("home_id","at","id");--> statement-breakpoint
+CREATE INDEX "events_of_home_by_kind" ON "events" USING btree ("home_id","kind","at","id") WHERE not "events"."echo";--> statement-breakpoint
 CREATE INDEX "events_of_device" ON "events" USING btree ("device_id","at","id");--> statement-breakpoint
+CREATE INDEX "events_of_device_by_kind" ON "events" USING btree ("device_id","kind","at","id");--> statement-breakpoint
 CREATE INDEX "events_of_user" ON "events" USING btree ("user_id") WHERE "events"."user_id" is not null;--> statement-breakpoint
 CREATE INDEX "memberships_home_id_index" ON "memberships" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint

@@ -4,6 +4,8 @@ import { addAccounts } from './accounts/routes';
 import { addAutomations } from './automations/routes';
 import { addCommands } from './commands/routes';
 import { addDevices } from './devices/routes';
+import { addEnergy } from './energy/routes';
+import { addEvents } from './events/routes';
 import { addHealth } from './health/routes';
 import { addHomes } from './homes/routes';
 import { addHubs } from './hubs/routes';
@@ -16,6 +18,8 @@ export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
   addAutomations,
   addCommands,
   addDevices,
+  addEnergy,
+  addEvents,
   addHealth,
   addHomes,
   addHubs,

@@ -23,7 +23,10 @@ export const events = pgTable('events', {
   echo: boolean().notNull().default(false),
   at: instant().notNull(),
 }, table => [
-  index('events_of_home').on(table.homeId, table.at, table.id).where(sql`not ${table.echo}`),
+  // One index for each filter combination of `GET /events`, so a page never scans rows that it does not match.
+  index('events_of_home').on(table.homeId, table.at, table.id),
+  index('events_of_home_by_kind').on(table.homeId, table.kind, table.at, table.id).where(sql`not ${table.echo}`),
   index('events_of_device').on(table.deviceId, table.at, table.id),
+  index('events_of_device_by_kind').on(table.deviceId, table.kind, table.at, table.id),
   index('events_of_user').on(table.userId).where(sql`${table.userId} is not null`),
 ]);
