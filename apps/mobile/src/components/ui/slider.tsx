@@ -23,14 +23,20 @@ export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
     onChange(next);
   }
 
-  const shared = { enabled: !disabled, runOnJS: true, onActivate: follow };
   const drag = usePanGesture({
-    ...shared,
+    enabled: !disabled,
+    runOnJS: true,
+    onActivate: follow,
     activeOffsetX: [-4, 4],
     failOffsetY: [-14, 14],
     onUpdate: follow,
   });
-  const tap = useTapGesture({ ...shared, maxDistance: 10 });
+  const tap = useTapGesture({
+    enabled: !disabled,
+    runOnJS: true,
+    onActivate: follow,
+    maxDistance: 10,
+  });
   const gesture = useCompetingGestures(drag, tap);
   const position = (clamp(value, adjustable) - min) / (max - min || 1);
 

@@ -22,9 +22,14 @@ type ColourWheelProps = { colour: Colour | null; disabled?: boolean; onChange: (
 export function ColourWheel({ colour, disabled, onChange }: ColourWheelProps) {
   const { t } = useTranslation('devices');
   const follow = ({ x, y }: { x: number; y: number }) => onChange(colourAt({ x: x - SIZE / 2, y: y - SIZE / 2 }, REACH));
-  const shared = { enabled: !disabled, runOnJS: true, onActivate: follow };
-  const drag = usePanGesture({ ...shared, minDistance: 2, onUpdate: follow });
-  const tap = useTapGesture(shared);
+  const drag = usePanGesture({
+    enabled: !disabled,
+    runOnJS: true,
+    onActivate: follow,
+    minDistance: 2,
+    onUpdate: follow,
+  });
+  const tap = useTapGesture({ enabled: !disabled, runOnJS: true, onActivate: follow });
   const gesture = useCompetingGestures(drag, tap);
   const thumb = colour && pointOf(colour, REACH);
 
