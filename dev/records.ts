@@ -1,4 +1,4 @@
-// What the development tools read straight from the database, as they act for nobody who could ask the API.
+// Direct database access for the development tools, which have no user session to call the API with.
 import type { Database } from '@porchlight/server/database/connect';
 import type { HubRow } from '@porchlight/server/features/hubs/tables';
 import { addressKey } from '@porchlight/contract/values';
@@ -14,6 +14,10 @@ export async function hubRecord(db: Database, hubId: string): Promise<HubRow | u
 
 export async function homeExists(db: Database, homeId: string): Promise<boolean> {
   return await db.$count(homes, eq(homes.id, homeId)) > 0;
+}
+
+export async function deleteHome(db: Database, homeId: string): Promise<void> {
+  await db.delete(homes).where(eq(homes.id, homeId));
 }
 
 /** By hub ID. */
