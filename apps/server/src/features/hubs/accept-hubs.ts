@@ -3,6 +3,7 @@ import type { Server } from 'socket.io';
 import type { Context } from '../../context';
 import type { HubConnection } from './connection';
 import type { HubSocket } from './hub-socket';
+import proxyAddr from '@fastify/proxy-addr';
 import { HUB_NAMESPACE, hubHandshakeSchema } from '@porchlight/contract/hub-socket';
 import { SECOND } from '@porchlight/contract/limits';
 import pLimit from 'p-limit';
@@ -27,7 +28,7 @@ export function acceptHubs(io: Server, ctx: Context): { close: () => Promise<voi
   let closing = false;
 
   async function admit(socket: HubSocket, handshake: HubHandshake): Promise<HubConnection | undefined> {
-    const hub = socket.connected && await register(handshake, socket.handshake.address);
+    const hub = socket.connected && await register(handshake, proxyAddr(socket.request, ctx.settings.TRUST_PROXY));
     if (!hub)
       return;
     if (!socket.connected) {
