@@ -4,6 +4,7 @@ import type { Database } from './database/connect';
 import type { Auth } from './features/accounts/auth';
 import type { HomeChange } from './features/homes/home-change';
 import type { Jobs } from './jobs/queue';
+import type { MailQueue } from './mail/mail-queue';
 import type { Mailer } from './mail/mailer';
 import type { Bus } from './realtime/bus';
 import type { Settings } from './settings';
@@ -18,6 +19,7 @@ export type Context = {
   auth: Auth;
   bus: Bus;
   jobs: Jobs;
+  mailQueue: MailQueue;
   /** Each sees every change to a home just before it commits, and may add to its transaction. */
   observers: ((change: HomeChange) => Promise<void>)[];
   /** Runs `work` once a period until the server closes, never twice at once. */

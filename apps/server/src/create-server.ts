@@ -9,6 +9,7 @@ import { createHttp } from './http/create-http';
 import { createJobs } from './jobs/queue';
 import { createRepeater } from './jobs/repeat';
 import { createLog } from './log';
+import { createMailQueue } from './mail/mail-queue';
 import { acceptApps } from './realtime/app-sockets';
 import { createBus } from './realtime/bus';
 
@@ -27,12 +28,14 @@ export async function createServer(given: Pick<Context, 'db' | 'mailer' | 'clock
     pingTimeout: 65 * SECOND,
   });
   const repeater = createRepeater(clock, log);
+  const jobs = createJobs(db, log);
   const ctx: Context = {
     ...given,
     log,
     auth: createAuth(db, settings),
     bus: createBus(io, db, log),
-    jobs: createJobs(db, log),
+    jobs,
+    mailQueue: createMailQueue({ ...given, jobs, log }),
     observers: [],
     repeat: repeater.repeat,
   };

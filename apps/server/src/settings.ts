@@ -14,6 +14,8 @@ const settingsSchema = z.object({
     protocol: /^https?$/,
     ...required('https://porchlight.example.com'),
   }).transform(url => url.replace(/\/+$/, '')),
+  /** The prefix of the app's deep links. It always ends with a slash. */
+  APP_URL: z.string().regex(/^[a-z][a-z\d+.-]*:\/\//i, 'Start it with a scheme, as in porchlight://').default('porchlight://').transform(url => url.replace(/\/?$/, '/')),
   AUTH_SECRET: z.string(required('the output of `openssl rand -hex 32`')).min(32, 'Use at least 32 random characters, such as the output of `openssl rand -hex 32`'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,

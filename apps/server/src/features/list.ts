@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { addAccounts } from './accounts/routes';
+import { addAppLinks } from './app-links/routes';
 import { addAutomations } from './automations/routes';
 import { addCommands } from './commands/routes';
 import { addDevices } from './devices/routes';
@@ -15,6 +16,7 @@ import { addScenes } from './scenes/routes';
 /** Each adds its routes, jobs and observers. */
 export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
   addAccounts,
+  addAppLinks,
   addAutomations,
   addCommands,
   addDevices,

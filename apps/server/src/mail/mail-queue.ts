@@ -1,0 +1,64 @@
+import type { Context } from '../context';
+import type { Queries } from '../database/connect';
+import type { MailContent } from './render-mail';
+import { createHmac } from 'node:crypto';
+import { DAY } from '@porchlight/contract/limits';
+import { symmetricDecrypt, symmetricEncrypt } from 'better-auth/crypto';
+import { sql } from 'drizzle-orm';
+import { newId } from '../database/columns';
+import { renderMail } from './render-mail';
+
+type EnqueueOptions = {
+  /** Milliseconds after which an undelivered message is discarded. Keep it below the job queue's four days of retries. */
+  ttl?: number;
+  /** An undelivered message with the same recipient and key is replaced. */
+  key?: string;
+};
+
+export type MailQueue = {
+  /** Sends `content` once `tx` commits, and retries while the SMTP server is unavailable. */
+  enqueue: (tx: Queries, content: MailContent, options?: EnqueueOptions) => Promise<void>;
+  /** Deletes every undelivered message to `address`. */
+  cancelAll: (tx: Queries, address: string) => Promise<void>;
+};
+
+/** `expiresAt` is system time, like the job queue's retry schedule. */
+type MailJob = { ciphertext: string; expiresAt: number };
+type SmtpError = { code?: string; command?: string; responseCode?: number };
+
+const DEFAULT_TTL = DAY;
+
+/** Messages contain addresses and single-use codes, so job rows store them encrypted and errors are logged without their text. */
+export function createMailQueue({ jobs, mailer, settings, log }: Pick<Context, 'jobs' | 'mailer' | 'settings' | 'log'>): MailQueue {
+  const deriveKey = (label: string): string => createHmac('sha256', settings.AUTH_SECRET).update(`mail queue:${label}`).digest('hex');
+  const getJobKeyPrefix = (address: string): string => `mail:${deriveKey(`recipient:${address}`)}:`;
+  const encryptionKey = deriveKey('encryption');
+
+  const enqueueJob = jobs.define<MailJob>('send-mail', async ({ ciphertext, expiresAt }) => {
+    if (Date.now() >= expiresAt)
+      return log.warn('Discarded a mail message that was not delivered within its TTL');
+    const content: MailContent = JSON.parse(await symmetricDecrypt({ key: encryptionKey, data: ciphertext }));
+    try {
+      await mailer.send(renderMail(content));
+    }
+    catch (error) {
+      const { code, command, responseCode } = error as SmtpError;
+      if (command === 'RCPT TO' && responseCode !== undefined && responseCode >= 500)
+        return log.warn({ responseCode }, 'Discarded a mail message whose recipient the SMTP server rejected permanently');
+      throw new Error(`SMTP delivery failed: code=${code}, command=${command}, responseCode=${responseCode}`);
+    }
+  });
+
+  return {
+    async enqueue(tx, content, { ttl = DEFAULT_TTL, key = newId() } = {}) {
+      const ciphertext = await symmetricEncrypt({
+        key: encryptionKey,
+        data: JSON.stringify(content),
+      });
+      await enqueueJob(tx, { ciphertext, expiresAt: Date.now() + ttl }, { key: getJobKeyPrefix(content.to) + key });
+    },
+    async cancelAll(tx, address) {
+      await tx.execute(sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where starts_with(key, ${getJobKeyPrefix(address)})`);
+    },
+  };
+}
