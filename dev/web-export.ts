@@ -29,7 +29,7 @@ export async function serveWebApp(folder: string): Promise<{ url: string; close:
     ? reply.sendFile('index.html')
     : reply.code(404).send()));
   return {
-    url: await app.listen({ host: LOOPBACK }),
+    url: await app.listen({ host: LOOPBACK, port: 0 }),
     close: () => app.close(),
   };
 }
