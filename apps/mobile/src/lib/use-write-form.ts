@@ -1,45 +1,68 @@
 import type { StandardSchemaV1 } from '@tanstack/react-form';
+import type { TextInputInstance } from 'react-native';
 import type * as z from 'zod';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ApiError } from './api/api-error';
 
 type Options<Values, Schema extends z.ZodType> = {
   defaultValues: Values;
   schema: Schema;
-  /** Gets the values as the schema has read them. What it throws is shown in the form. */
+  /** Receives the values parsed by `schema`. If it rejects, the form shows the error's message. */
   save: (values: z.output<Schema>) => Promise<unknown>;
 };
 
-/** A form that ends in a write. The server's refusal stays beside its field until something is changed. */
+/** A form that submits to the server. The first invalid input receives the focus, which scrolls it into view. */
 export function useWriteForm<Values extends object, Schema extends z.ZodType>({ defaultValues, schema, save }: Options<Values, Schema>) {
-  const [refusal, setRefusal] = useState<{ field?: string; message: string }>();
+  const inputsRef = useRef(new Map<PropertyKey | undefined, TextInputInstance | null>());
+  const [saveError, setSaveError] = useState<{ field?: string; message: string }>();
+
+  function handleSaveError(error: Error) {
+    const field = error instanceof ApiError
+      ? error.field
+      : undefined;
+    const input = inputsRef.current.get(field);
+    input?.focus();
+    setSaveError({
+      field: input ? field : undefined,
+      message: error.message,
+    });
+  }
+
   const form = useForm({
     defaultValues,
+    canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema as unknown as StandardSchemaV1<Values> },
     listeners: {
-      onChange: () => setRefusal(undefined),
+      onChange: () => setSaveError(undefined),
     },
+    onSubmitInvalid: ({ value }) => inputsRef.current.get(schema.safeParse(value).error?.issues[0]?.path[0])?.focus(),
     async onSubmit({ value }) {
-      setRefusal(undefined);
-      await save(schema.parse(value)).catch((error: Error) => {
-        const field = error instanceof ApiError && error.field !== undefined && error.field in defaultValues
-          ? error.field
-          : undefined;
-        setRefusal({ field, message: error.message });
-      });
+      setSaveError(undefined);
+      await save(schema.parse(value)).catch(handleSaveError);
     },
   });
   const saving = useStore(form.store, state => state.isSubmitting);
+
   return {
     form,
     saving,
     dirty: useStore(form.store, state => !state.isDefaultValue),
-    submit: () => void (saving || form.handleSubmit()),
-    /** Without a field, the refusal that is about none. */
-    refusalOf: (field?: keyof Values) => (refusal?.field === field
-      ? refusal?.message
-      : undefined),
+    submit() {
+      if (!saving)
+        void form.handleSubmit();
+    },
+    /** The error from `save`, unless a mounted input shows it. */
+    formError: saveError?.field === undefined
+      ? saveError?.message
+      : undefined,
+    getInputProps: (name: keyof Values) => ({
+      ref: (input: TextInputInstance | null) => void inputsRef.current.set(name, input),
+      error: saveError?.field === name
+        ? saveError.message
+        : undefined,
+    }),
+    focusInput: (name: keyof Values) => inputsRef.current.get(name)?.focus(),
   };
 }

@@ -1,8 +1,6 @@
-import type { TextInputInstance } from 'react-native';
 import type { ScreenProps } from '@/navigation/feature';
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { LIMITS } from '@porchlight/contract/limits';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
@@ -20,10 +18,8 @@ const schema = signUpBody.extend({
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation('auth');
-  const emailRef = useRef<TextInputInstance>(null);
-  const passwordRef = useRef<TextInputInstance>(null);
   const signUp = useWrite(accountRoutes.signUp, { inlineError: true, onSuccess: startSession });
-  const { form, saving, submit, refusalOf } = useWriteForm({
+  const { form, saving, submit, formError, getInputProps, focusInput } = useWriteForm({
     defaultValues: { displayName: '', email: '', password: '' },
     schema,
     save: body => signUp.mutateAsync({ body }),
@@ -31,15 +27,15 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   return (
     <AuthLayout title={t('signUp.title')} hint={t('signUp.hint')}>
       <form.Field name="displayName">
-        {field => <FormTextField field={field} label={t('name')} hint={t('nameHint')} error={refusalOf('displayName')} autoComplete="given-name" autoCapitalize="words" enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => emailRef.current?.focus()} />}
+        {field => <FormTextField field={field} label={t('name')} hint={t('nameHint')} {...getInputProps('displayName')} autoComplete="given-name" autoCapitalize="words" enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => focusInput('email')} />}
       </form.Field>
       <form.Field name="email">
-        {field => <EmailField ref={emailRef} field={field} error={refusalOf('email')} onSubmitEditing={() => passwordRef.current?.focus()} />}
+        {field => <EmailField field={field} {...getInputProps('email')} onSubmitEditing={() => focusInput('password')} />}
       </form.Field>
       <form.Field name="password">
-        {field => <FormTextField ref={passwordRef} field={field} label={t('password')} hint={t('passwordHint', { count: LIMITS.passwordMin })} error={refusalOf('password')} secureTextEntry autoComplete="new-password" autoCapitalize="none" autoCorrect={false} enterKeyHint="go" onSubmitEditing={submit} />}
+        {field => <FormTextField field={field} label={t('password')} hint={t('passwordHint', { count: LIMITS.passwordMin })} {...getInputProps('password')} secureTextEntry autoComplete="new-password" autoCapitalize="none" autoCorrect={false} enterKeyHint="go" onSubmitEditing={submit} />}
       </form.Field>
-      <ErrorText message={refusalOf()} />
+      <ErrorText message={formError} />
       <View className="gap-2.5 pt-1">
         <Button label={t('signUp.submit')} loading={saving} onPress={submit} />
         <Button compact variant="plain" label={t('signUp.other')} onPress={() => navigation.popTo('SignIn')} />

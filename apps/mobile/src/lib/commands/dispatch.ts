@@ -4,6 +4,7 @@ import type { Patches } from '@/stores/overlay-store';
 import { commandRoutes } from '@porchlight/contract/commands';
 import { SECOND, TIMINGS } from '@porchlight/contract/limits';
 import { call } from '@/lib/api/call';
+import { raceWithTimeout } from '@/lib/race-with-timeout';
 import { onMessage } from '@/lib/realtime/messages';
 import { useReach } from '@/stores/connection-store';
 import { layOver } from '@/stores/overlay-store';
@@ -27,20 +28,13 @@ type Dispatched = {
 const SILENT: Outcome = { status: 'silent' };
 const DRAGGED = new Set(['level', 'color', 'ct']);
 
-function within(limit: number, outcome: Promise<Outcome>): Promise<Outcome> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, limit, SILENT);
-    void outcome.then(resolve).finally(() => clearTimeout(timer));
-  });
-}
-
 /** Shows the patches at once, sends the command, and lifts them when it has ended or taken too long. */
 export function dispatch(body: CommandInput, patches: Patches): Dispatched {
   const lift = layOver(patches);
   const deadline = Date.now() + TIMINGS.rollback;
   const stops: (() => void)[] = [];
 
-  const final = within(TIMINGS.commandLife + SECOND, new Promise<Outcome>((resolve) => {
+  const outcome = new Promise<Outcome>((resolve) => {
     const settle = ({ status, error, failedDeviceIds }: CommandUpdate) => {
       if (status === 'done' || status === 'failed')
         resolve({ status, error, failedDeviceIds });
@@ -84,10 +78,11 @@ export function dispatch(body: CommandInput, patches: Patches): Dispatched {
       run,
       replaced: drop,
     });
-  })).finally(() => stops.forEach(stop => stop()));
+  });
+  const final = raceWithTimeout(outcome, TIMINGS.commandLife + SECOND, SILENT).finally(() => stops.forEach(stop => stop()));
 
   return {
-    shown: within(TIMINGS.rollback, final).finally(lift),
+    shown: raceWithTimeout(final, TIMINGS.rollback, SILENT).finally(lift),
     final,
   };
 }

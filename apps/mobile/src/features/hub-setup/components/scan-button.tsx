@@ -1,0 +1,34 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, haptics, toast } from '@/components/ui';
+import { QrScanner } from './qr-scanner';
+
+/** Renders nothing once the camera permission is denied, which leaves manual entry. */
+export function ScanButton({ onScanned }: { onScanned: (hubId: string) => void }) {
+  const { t } = useTranslation('hubSetup');
+  const [permission, requestPermission] = useCameraPermissions();
+  const [isScanning, setIsScanning] = useState(false);
+
+  async function openScanner() {
+    if (permission?.granted || (await requestPermission()).granted)
+      setIsScanning(true);
+    else
+      toast.info(t('scanner.denied'), t('scanner.typeInstead'));
+  }
+
+  function handleScan(hubId: string) {
+    haptics.success();
+    setIsScanning(false);
+    onScanned(hubId);
+  }
+
+  if (permission?.status === 'denied')
+    return null;
+  return (
+    <>
+      <Button variant="secondary" icon="qrcode-scan" label={t('scan')} onPress={openScanner} />
+      {isScanning && <QrScanner onScanned={handleScan} onClose={() => setIsScanning(false)} />}
+    </>
+  );
+}
