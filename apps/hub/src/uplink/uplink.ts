@@ -5,7 +5,7 @@ import type { HubContext } from '../context';
 import { configMessageSchema, hubCommandSchema, pairingMessageSchema, welcomeSchema } from '@porchlight/contract/hub-socket';
 import { SECOND, TIMINGS } from '@porchlight/contract/limits';
 import { every } from '@porchlight/domain/clock';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { startDelivery } from './delivery';
 import { dial } from './socket';
 import { createWatchdog } from './watchdog';

@@ -7,7 +7,7 @@ import swagger from '@fastify/swagger';
 import { LIMITS, SECOND } from '@porchlight/contract/limits';
 import { fastify, LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { ApiError, found, SERVER_FAULT } from './errors';
 import { readInput } from './read-input';
 
