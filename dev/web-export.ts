@@ -6,7 +6,7 @@ import fastify from 'fastify';
 import { runExpo } from './expo';
 import { LOOPBACK } from './ports';
 
-/** Builds the dev app for browsers, and answers with its folder. */
+/** Builds the dev app for browsers, and returns the output directory. */
 export async function exportWebApp(): Promise<string> {
   const expo = runExpo(['export', '--platform', 'web'], {
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -20,10 +20,10 @@ export async function exportWebApp(): Promise<string> {
   return fileURLToPath(new URL('app/dist', import.meta.url));
 }
 
-export async function serveWebApp(folder: string): Promise<{ url: string; close: () => Promise<void> }> {
+export async function serveWebApp(exportDirectory: string): Promise<{ url: string; close: () => Promise<void> }> {
   const app = fastify({ forceCloseConnections: true });
   await app.register(fastifyStatic, {
-    root: resolve(folder),
+    root: resolve(exportDirectory),
   });
   app.setNotFoundHandler(({ headers }, reply) => (headers.accept?.includes('text/html')
     ? reply.sendFile('index.html')
