@@ -2,11 +2,11 @@ import process from 'node:process';
 import { backUp, restore } from './host/backup';
 import { reset } from './host/reset';
 import { runProgram } from './host/run-program';
-import { readDataDir, typedPath } from './host/settings';
+import { readDataDir, resolveUserPath } from './host/settings';
 
 function administer([command, typedFile]: string[]): string {
   const dataDir = readDataDir(process.env);
-  const file = typedFile && typedPath(typedFile, process.env);
+  const file = typedFile && resolveUserPath(typedFile, process.env);
   if (command === 'backup' && file) {
     backUp(dataDir, file);
     return `Backed up to ${file}. It holds the hub's secret and the network's key, so keep it private.`;

@@ -1,102 +1,123 @@
-// The hub's time is monotonic time plus an offset. The offset comes from the server; until then from the machine's
-// clock, if that can be believed; and until then the hub counts on from the last time that it saw.
+// Hub time is monotonic time plus an offset. Its source is the server; before the first connection, the system clock if
+// that is trustworthy; and otherwise an untrusted estimate that continues from the last persisted time.
 import type { Cancel } from '@porchlight/domain/clock';
 import type { HubContext } from './context';
 import { MINUTE, SECOND } from '@porchlight/contract/limits';
 
-const BEFORE_ANY_HUB = Date.UTC(2025, 0, 1);
-const JUMP = 2 * SECOND;
+const EARLIEST_VALID_TIME = Date.UTC(2025, 0, 1);
+const JUMP_THRESHOLD = 2 * SECOND;
+const MIN_CLOCK_STEP = 10 * SECOND;
+const BOOT_TIME_TOLERANCE = 2 * MINUTE;
+/** A slow reply has usually waited in the server's queue, before the server read its clock. */
+const MAX_ESTIMATED_LATENCY = SECOND;
 
 export type Machine = {
-  /** Milliseconds that run on evenly when the clock is set. Without it, setting the clock counts as time passing. */
+  /** Milliseconds, unaffected by steps of the system clock. If omitted, a clock step counts as elapsed time. */
   monotonic?: () => number;
-  /** What the clock read when the machine started, if no battery clock or time service is known to have set it. */
-  unsetSince?: number;
+  /** The system clock's value at boot. Omitted if a battery-backed clock or NTP is known to have set the clock. */
+  unsyncedBootTime?: number;
 };
 
 export type HubTime = ReturnType<typeof createHubTime>;
 
-export function createHubTime({ clock, store, events }: Pick<HubContext, 'clock' | 'store' | 'events'>, { monotonic = clock.now, unsetSince }: Machine) {
-  const lastSeen = store.own.get('lastTime') ?? BEFORE_ANY_HUB;
-  let lastWall = clock.now();
-  // After a power cut a Raspberry Pi carries on from the time that it last saved, which looks right and is not.
-  const resumed = unsetSince !== undefined && Math.abs(unsetSince - lastSeen) < 2 * MINUTE;
-  let basis: 'none' | 'machine' | 'server' = lastWall >= lastSeen - JUMP && !resumed
+export function createHubTime({ clock, store, events }: Pick<HubContext, 'clock' | 'store' | 'events'>, machine: Machine) {
+  const { monotonic = clock.now, unsyncedBootTime } = machine;
+  const persistedTime = store.own.get('lastTime') ?? EARLIEST_VALID_TIME;
+  const readClockOffset = (): number => clock.now() - (machine.monotonic?.() ?? 0);
+
+  // After a power cut a Raspberry Pi resumes from its last saved time, which is plausible but wrong.
+  // `untrustedBootTime` keeps that verdict across restarts of the process within one boot.
+  const isClockResumed = unsyncedBootTime !== undefined && [
+    persistedTime,
+    store.own.get('untrustedBootTime'),
+  ]
+    .some(time => time !== undefined && Math.abs(unsyncedBootTime - time) < BOOT_TIME_TOLERANCE);
+  let source: 'none' | 'machine' | 'server' = clock.now() >= persistedTime - JUMP_THRESHOLD && !isClockResumed
     ? 'machine'
     : 'none';
-  let offset = lastSeen - monotonic();
-  let cancel: Cancel | undefined;
+  let offset = Math.max(persistedTime, clock.now()) - monotonic();
+  let lastClockOffset = readClockOffset();
+  let maxLag = 0;
+  let cancelTick: Cancel | undefined;
 
-  const now = (): number => Math.floor(basis === 'machine'
+  const now = (): number => Math.floor(source === 'machine'
     ? clock.now()
     : monotonic() + offset);
-  const remember = (): void => store.own.set('lastTime', now());
+  const persistTime = (): void => store.own.set('lastTime', now());
   let lastTick = now();
 
-  function rebase(next: typeof basis, nextOffset: number): void {
-    const guessed = basis === 'none'
+  function setSource(nextSource: typeof source, nextOffset: number): void {
+    const untrustedTime = source === 'none'
       ? now()
       : null;
-    basis = next;
+    source = nextSource;
     offset = nextOffset;
-    remember();
-    if (guessed !== null)
-      events.emit('dated', now() - guessed);
+    persistTime();
+    if (untrustedTime !== null)
+      events.emit('dated', now() - untrustedTime);
   }
 
-  // A clock that started behind is still wrong when it has run past `lastSeen`: only being set redeems it.
-  function watchMachineClock(): void {
-    const wall = clock.now();
-    if (wall - lastWall > 5 * JUMP && wall >= lastSeen)
-      rebase('machine', 0);
-    lastWall = wall;
+  // A clock that started behind is still wrong after it passes `persistedTime`. Only a step shows that it was set.
+  function detectClockStep(): void {
+    const clockOffset = readClockOffset();
+    if (clockOffset - lastClockOffset > MIN_CLOCK_STEP && clock.now() >= persistedTime)
+      setSource('machine', 0);
+    lastClockOffset = clockOffset;
   }
 
-  function tick(): void {
-    if (basis === 'none')
-      watchMachineClock();
+  function handleTick(): void {
+    if (source === 'none')
+      detectClockStep();
     const previous = lastTick;
     const at = lastTick = now();
-    const jumped = at < previous || at - previous > JUMP;
-    wait();
+    const jumped = at < previous || at - previous > JUMP_THRESHOLD;
+    scheduleTick();
     if (jumped)
       events.emit('jumped');
     events.emit('tick', at);
     if (jumped || Math.floor(at / MINUTE) !== Math.floor(previous / MINUTE)) {
-      remember();
+      persistTime();
       events.emit('minute', at);
     }
   }
 
-  function wait(): void {
-    cancel = clock.after(SECOND - now() % SECOND, tick);
+  function scheduleTick(): void {
+    cancelTick = clock.after(SECOND - now() % SECOND, handleTick);
   }
 
   return {
     now,
     monotonic,
-    trusted: (): boolean => basis !== 'none',
-    fromServer: (): boolean => basis === 'server',
-    /** The server's clock read `serverTime` at some moment in the last `age` ms. */
-    learn(serverTime: number, age: number): void {
-      const ahead = now() - serverTime;
-      const agrees = basis !== 'none' && ahead >= -1 && ahead <= age + 1;
-      if (!agrees || basis !== 'server') {
-        rebase('server', serverTime + (agrees
-          ? ahead
-          : age / 2) - monotonic());
+    trusted: (): boolean => source !== 'none',
+    fromServer: (): boolean => source === 'server',
+    /** The upper bound of the server's current time, for deadlines that the server set. */
+    getLatestServerTime: (): number => now() + maxLag,
+    /** Applies a sample: the server's clock read `serverTime` at some point in the last `roundTrip` ms. */
+    applyServerTime(serverTime: number, roundTrip: number): void {
+      const lead = now() - serverTime;
+      const isConsistent = source !== 'none' && lead >= -1 && lead <= roundTrip + 1;
+      if (isConsistent && source === 'server') {
+        maxLag = Math.max(0, Math.min(maxLag, roundTrip - lead));
+        return;
       }
+      const latency = isConsistent
+        ? lead
+        : Math.min(roundTrip / 2, MAX_ESTIMATED_LATENCY);
+      maxLag = Math.max(0, roundTrip - latency);
+      setSource('server', serverTime + latency - monotonic());
     },
     start(): void {
-      // An earlier run may have ended without ever knowing the time.
-      if (basis === 'machine')
-        events.emit('dated', now() - lastSeen);
-      remember();
-      wait();
+      // An earlier run may have ended with an untrusted time, leaving undated records.
+      if (source === 'machine')
+        events.emit('dated', now() - persistedTime);
+      else if (unsyncedBootTime !== undefined)
+        store.own.set('untrustedBootTime', unsyncedBootTime);
+      persistTime();
+      scheduleTick();
     },
     stop(): void {
-      cancel?.();
-      remember();
+      cancelTick?.();
+      persistTime();
     },
   };
 }

@@ -4,9 +4,10 @@ import { SECOND } from '@porchlight/contract/limits';
 import { systemClock } from '@porchlight/domain/clock';
 import { pino } from 'pino';
 import { createHub } from './create-hub';
-import { lockFolder, radioFolder, storeFile } from './host/data-folder';
+import { getRadioDirectory, getStorePath, lockDataDirectory } from './host/data-directory';
 import { showLabelWhileUnclaimed } from './host/label';
 import { inspectMachine } from './host/machine';
+import { handleProcessErrors } from './host/process-errors';
 import { runProgram } from './host/run-program';
 import { readSettings } from './host/settings';
 import { openStore } from './store/open-store';
@@ -15,11 +16,11 @@ import { createZigbeeRadio } from './zigbee/create-zigbee-radio';
 runProgram(() => {
   const { serverUrl, stick, dataDir } = readSettings(process.env);
   const log = pino({ base: null });
-  const unlock = lockFolder(dataDir);
-  const store = openStore(storeFile(dataDir), log);
+  const unlock = lockDataDirectory(dataDir);
+  const store = openStore(getStorePath(dataDir), log);
   const radio = createZigbeeRadio({
     ...stick,
-    dataDir: radioFolder(dataDir),
+    dataDir: getRadioDirectory(dataDir),
     clock: systemClock,
     log,
   });
@@ -47,6 +48,5 @@ runProgram(() => {
 
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => stopping ??= stop());
-  // Device converters start requests that nobody awaits, and one unanswered request must not darken the house.
-  process.on('unhandledRejection', err => log.error({ err }, 'A background task failed'));
+  handleProcessErrors(log);
 });

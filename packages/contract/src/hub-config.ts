@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { actionSchema, scheduleSchema, triggerSchema } from './automations';
 import { buttonSchema } from './devices';
 import { lookSchema } from './scenes';
+import { timeZoneInput } from './typed-input';
 import { addressSchema, idSchema, ieeeSchema, instantSchema, modeSchema } from './values';
 
 const effect = {
@@ -15,7 +16,8 @@ const effect = {
 export const hubConfigSchema = z.object({
   homeId: idSchema,
   place: z.object({
-    timeZone: z.string(),
+    // The hub's time zone database can be older than the server's.
+    timeZone: timeZoneInput,
     lat: z.number(),
     lon: z.number(),
   }),

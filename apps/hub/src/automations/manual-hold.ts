@@ -3,15 +3,23 @@ import type { HubContext, Sensed } from '../context';
 import type { Device } from '../devices/registry';
 import type { Origin } from '../devices/report';
 import type { Step } from './actions';
+import { MINUTE } from '@porchlight/contract/limits';
 import { addressKey } from '@porchlight/contract/values';
 import { BY_HAND } from '../devices/report';
 
 const LOOK = new Set(['level', 'hue', 'sat', 'ctKelvin']);
+const READ_BACK_TIMEOUT = MINUTE;
 
 /** Answers whether a rule's scene must leave this light alone. */
-export function watchManualHolds({ store, events }: HubContext): (step: Step, trigger: Sensed) => boolean {
+export function watchManualHolds({ store, events, time }: HubContext): (step: Step, trigger: Sensed) => boolean {
   /** What has befallen each light since it was last off. */
   const marks = store.collection<'ruled' | 'adjusted' | 'overruled'>('holds');
+  const poweredAt = new WeakMap<Device, number>();
+
+  /** After pairing or a power cut a light reports its start-up state, which is not a manual change. */
+  function isStartUpState(device: Device): boolean {
+    return !marks.has(device.key) && time.monotonic() - (poweredAt.get(device) ?? -Infinity) < READ_BACK_TIMEOUT;
+  }
 
   function note({ key, state }: Device, { source }: Origin): void {
     if (!state.on || source === 'timer')
@@ -31,10 +39,13 @@ export function watchManualHolds({ store, events }: HubContext): (step: Step, tr
   events.on('changed', (device, { attr, value }, origin) => {
     if (attr === 'on' && !value)
       marks.delete(device.key);
-    else if (origin === BY_HAND && LOOK.has(attr))
+    else if (origin === BY_HAND && LOOK.has(attr) && !isStartUpState(device))
       note(device, origin);
   });
-  events.on('powered', device => marks.delete(device.key));
+  events.on('powered', (device) => {
+    marks.delete(device.key);
+    poweredAt.set(device, time.monotonic());
+  });
   events.on('forgotten', device => marks.delete(device.key));
 
   // A door is worked on purpose, so its scene gives way only to someone who has already overruled a rule.

@@ -17,11 +17,14 @@ const KELVIN_STEP = 450;
 const HOLD_STEP_EVERY = 300;
 // The whole range, so a release that gets lost does no harm.
 const HOLD_STEPS = 10;
+// Some remotes repeat a hold action while the button is down: a Hue dimmer about every 0.8 s.
+const HOLD_REPEAT_TIMEOUT = 1500;
 
 type Remote = HubConfig['remotes'][number];
 
-export function runRemotes({ devices, events, clock, status }: HubContext, actions: Actions, sender: Sender): void {
+export function runRemotes({ devices, events, clock, time, status }: HubContext, actions: Actions, sender: Sender): void {
   const holds = new Map<string, { press: string; cancel: Cancel }>();
+  const lastPresses = new WeakMap<Device, { press: string; at: number }>();
   let remotes = new Map<string, Remote>();
 
   function dim(light: Device, by: number): Step[] {
@@ -96,9 +99,15 @@ export function runRemotes({ devices, events, clock, status }: HubContext, actio
     });
   }
 
-  events.on('press', ({ key }, press) => {
-    // Some remotes repeat a hold for as long as it lasts.
-    if (holds.get(key)?.press === press)
+  events.on('press', (device, press) => {
+    const { key } = device;
+    const previous = lastPresses.get(device);
+    lastPresses.set(device, {
+      press,
+      at: time.monotonic(),
+    });
+    const isHoldRepeat = startsHold(press) && previous?.press === press && time.monotonic() - previous.at < HOLD_REPEAT_TIMEOUT;
+    if (isHoldRepeat || holds.get(key)?.press === press)
       return;
     release(key);
     const remote = remotes.get(key);

@@ -86,6 +86,13 @@ export function runRules(context: HubContext, actions: Actions): void {
       owing.set(rule.key, true);
   }
 
+  /** A light that several motion rules switched on stays on until the last of their countdowns ends. */
+  function hasPendingOff(light: Step): boolean {
+    return [
+      ...owing.keys(),
+    ].some(key => rules.get(key)?.steps.some(step => step.on && addressKey(step) === addressKey(light)));
+  }
+
   const quiet = createCountdowns(context, 'quiet', (key) => {
     const rule = rules.get(key);
     if (rule && owing.delete(key)) {
@@ -95,7 +102,7 @@ export function runRules(context: HubContext, actions: Actions): void {
         noMotionMin: rule.quietMin,
         action: 'off',
         sceneId: null,
-      }, switching(rule.steps.filter(step => step.on), false));
+      }, switching(rule.steps.filter(step => step.on && !hasPendingOff(step)), false));
     }
     else if (rule?.event === 'noMotion' && applies(rule)) {
       fire(rule, rule.steps);

@@ -20,6 +20,9 @@ export function trackEnergy(context: HubContext): void {
   const draws = new Map<Device, Draw>();
 
   function readMeter(device: Device, kwh: number, at: number): void {
+    // Until its first meter reading, a device's usage comes from its watts.
+    if (!meters.has(device.key))
+      bookDraw(device, at);
     const { meter, usage } = advanceMeter(meters.get(device.key), { kwh, at });
     meters.set(device.key, meter);
     if (usage && (usage.kwh > 0 || usage.to - usage.from <= LONGEST_QUIET))

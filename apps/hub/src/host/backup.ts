@@ -4,12 +4,14 @@ import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, renameS
 import { basename, join } from 'node:path';
 import Database from 'libsql';
 import { migrate } from '../store/migrations';
-import { expectHub, lockFolder, radioFolder, storeFile } from './data-folder';
+import { openStore } from '../store/open-store';
+import { assertStoreExists, getRadioDirectory, getStorePath, lockDataDirectory } from './data-directory';
 
-// The rest describes the moment of the backup: an old countdown must not run, nor an old meter reading count twice.
-const LASTING_RECORDS = [
+// Other kinds are stale by the time of a restore: an old countdown must not run, nor an old meter reading count twice.
+const RESTORED_KINDS = [
   'own',
   'nodes',
+  'states',
   'config',
   'timers',
   'naturalEnded',
@@ -27,28 +29,28 @@ function withDatabase<Result>(file: string, work: (db: Database.Database) => Res
   }
 }
 
-/** Builds the file under another name, so that a failure leaves no half of one. */
-function writeWhole(file: string, build: (draft: string) => void): void {
-  const draft = `${file}.partial`;
-  writeFileSync(draft, '', { mode: 0o600 });
+/** Builds `file` under a temporary name, so that a failure leaves no partial file. */
+function writeAtomically(file: string, build: (tempFile: string) => void): void {
+  const tempFile = `${file}.partial`;
+  writeFileSync(tempFile, '', { mode: 0o600 });
   try {
-    build(draft);
-    renameSync(draft, file);
+    build(tempFile);
+    renameSync(tempFile, file);
   }
   finally {
-    rmSync(draft, { force: true });
+    rmSync(tempFile, { force: true });
   }
 }
 
-function readRadioFiles(folder: string): RadioFile[] {
-  const entries = existsSync(folder)
-    ? readdirSync(folder, { withFileTypes: true })
+function readRadioFiles(directory: string): RadioFile[] {
+  const entries = existsSync(directory)
+    ? readdirSync(directory, { withFileTypes: true })
     : [];
   return entries
-    .filter(entry => entry.isFile() && !entry.name.endsWith('.tmp'))
+    .filter(entry => entry.isFile() && !entry.name.includes('.tmp'))
     .map(({ name }) => ({
       name,
-      content: readFileSync(join(folder, name), 'base64'),
+      content: readFileSync(join(directory, name), 'base64'),
     }));
 }
 
@@ -61,47 +63,61 @@ function radioFilesIn(backup: string): RadioFile[] | null {
   }
 }
 
-/** Safe while the hub runs. */
-export function backUp(dataDir: string, file: string): void {
-  expectHub(dataDir);
-  if (existsSync(file) && !radioFilesIn(file))
-    throw new Error(`${file} exists and is not a hub's backup. Choose another file name.`);
-  writeWhole(file, (draft) => {
-    withDatabase(storeFile(dataDir), db => db.prepare('vacuum into ?').run(draft));
-    withDatabase(draft, (db) => {
-      db.exec('create table radio_files (name text primary key, content text not null)');
-      for (const { name, content } of readRadioFiles(radioFolder(dataDir)))
-        db.prepare('insert into radio_files values (?, ?)').run(name, content);
-    });
+function writeSnapshot(dataDir: string, file: string): void {
+  withDatabase(getStorePath(dataDir), db => db.prepare('vacuum into ?').run(file));
+  withDatabase(file, (db) => {
+    db.exec('create table radio_files (name text primary key, content text not null)');
+    for (const { name, content } of readRadioFiles(getRadioDirectory(dataDir)))
+      db.prepare('insert into radio_files values (?, ?)').run(name, content);
   });
 }
 
-function holdsHome(file: string): boolean {
-  return existsSync(file) && withDatabase(file, db => db.prepare(`select 1 from records where kind in ('config', 'nodes')`).all().length > 0);
+/** Safe while the hub runs. */
+export function backUp(dataDir: string, file: string): void {
+  assertStoreExists(dataDir);
+  if (existsSync(file) && !radioFilesIn(file))
+    throw new Error(`${file} exists and is not a hub's backup. Choose another file name.`);
+  try {
+    writeAtomically(file, tempFile => writeSnapshot(dataDir, tempFile));
+  }
+  catch (cause) {
+    throw new Error(`Cannot write ${file} (${(cause as Error).message}). Choose an existing, writable directory with free space.`, { cause });
+  }
+}
+
+function containsHome(storePath: string): boolean {
+  if (!existsSync(storePath))
+    return false;
+  const store = openStore(storePath);
+  const recordCount = store.collection('config').size + store.collection('nodes').size;
+  store.close();
+  return recordCount > 0;
 }
 
 export function restore(dataDir: string, file: string): void {
   const radioFiles = existsSync(file) && radioFilesIn(file);
   if (!radioFiles)
     throw new Error(`${file} is not a hub's backup. Nothing was changed.`);
-  const target = storeFile(dataDir);
-  const folder = radioFolder(dataDir);
-  const unlock = lockFolder(dataDir);
+  const target = getStorePath(dataDir);
+  const directory = getRadioDirectory(dataDir);
+  const unlock = lockDataDirectory(dataDir);
   try {
-    if (holdsHome(target))
-      throw new Error(`${dataDir} already holds a home's hub. Restore into an empty folder, or reset that hub first.`);
-    writeWhole(target, (draft) => {
-      copyFileSync(file, draft);
-      withDatabase(draft, (db) => {
+    if (containsHome(target))
+      throw new Error(`${dataDir} already holds a home's hub. Restore into an empty directory, or reset that hub first.`);
+    writeAtomically(target, (tempFile) => {
+      copyFileSync(file, tempFile);
+      withDatabase(tempFile, (db) => {
         migrate(db);
         db.exec('drop table radio_files');
-        db.prepare('delete from records where kind not in (select value from json_each(?))').run(JSON.stringify(LASTING_RECORDS));
+        db.prepare('delete from records where kind not in (select value from json_each(?))').run(JSON.stringify(RESTORED_KINDS));
+        // Of a device's state only `online` is kept, so that a sleeping sensor stays online until its next check-in.
+        db.exec(`update records set value = json_object('online', value -> 'online') where kind = 'states'`);
       });
-      for (const stale of [folder, `${target}-wal`, `${target}-shm`])
+      for (const stale of [directory, `${target}-wal`, `${target}-shm`])
         rmSync(stale, { recursive: true, force: true });
-      mkdirSync(folder, { mode: 0o700 });
+      mkdirSync(directory, { mode: 0o700 });
       for (const { name, content } of radioFiles)
-        writeFileSync(join(folder, basename(name)), Buffer.from(content, 'base64'), { mode: 0o600, flush: true });
+        writeFileSync(join(directory, basename(name)), Buffer.from(content, 'base64'), { mode: 0o600, flush: true });
     });
   }
   finally {

@@ -19,7 +19,7 @@ function hasBatteryClock(): boolean {
 export function inspectMachine(): Machine {
   return {
     monotonic: () => performance.now(),
-    unsetSince: existsSync(SET_BY_TIME_SERVICE) || hasBatteryClock()
+    unsyncedBootTime: existsSync(SET_BY_TIME_SERVICE) || hasBatteryClock()
       ? undefined
       : Date.now() - uptime() * SECOND,
   };

@@ -24,13 +24,13 @@ function given(value: string | undefined): string | undefined {
   return value?.trim() || undefined;
 }
 
-/** npm runs a workspace's script in the workspace's folder, and a person means the folder that they typed in. */
-export function typedPath(path: string, env: Env): string {
-  return resolve(env.INIT_CWD ?? '.', path);
+/** Resolves `path` against the directory where npm was invoked, and expands `~`, which an environment file leaves as is. */
+export function resolveUserPath(path: string, env: Env): string {
+  return resolve(env.INIT_CWD ?? '.', path.replace(/^~(?=\/|$)/, homedir));
 }
 
 export function readDataDir(env: Env): string {
-  return typedPath(given(env.HUB_DATA_DIR) ?? join(homedir(), '.porchlight-hub'), env);
+  return resolveUserPath(given(env.HUB_DATA_DIR) ?? join(homedir(), '.porchlight-hub'), env);
 }
 
 export function readSettings(env: Env) {

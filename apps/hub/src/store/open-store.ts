@@ -11,6 +11,8 @@ type Own = {
   secret: string;
   /** The latest time that the hub has seen. */
   lastTime: number;
+  /** The `unsyncedBootTime` of the last run that started with an untrusted system clock. */
+  untrustedBootTime: number;
   /** The server has yet to hear of a reset. */
   resetUntold: boolean;
   /** The radio has yet to forget the last home's network. */
@@ -21,9 +23,19 @@ const OWN = 'own';
 
 export type Store = ReturnType<typeof openStore>;
 
+function openDatabase(file: string): Database.Database {
+  try {
+    const db = new Database(file);
+    db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -500;');
+    return db;
+  }
+  catch (cause) {
+    throw new Error(`Cannot open ${file} (${(cause as Error).message}). Check its owner and the free disk space. If it is corrupt, restore a backup into an empty HUB_DATA_DIR.`, { cause });
+  }
+}
+
 export function openStore(file: string, log: Log = silentLog) {
-  const db = new Database(file);
-  db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -500;');
+  const db = openDatabase(file);
   migrate(db);
   const writer = createWriter(db, log);
   const records = createRecords(db, writer);
@@ -35,6 +47,7 @@ export function openStore(file: string, log: Log = silentLog) {
     collection: records.collection,
     events: writer.events,
     flush: writer.flush,
+    runAfterCommit: writer.runAfterCommit,
     own: {
       get: <Key extends keyof Own>(key: Key) => own.get(key) as Own[Key] | undefined,
       set: <Key extends keyof Own>(key: Key, value: Own[Key]): void => void own.set(key, value),
@@ -43,9 +56,8 @@ export function openStore(file: string, log: Log = silentLog) {
       records.clearAllBut(OWN);
       outbox.clear();
       own.set('networkStale', true);
-      // The log of recent writes would still hold the home.
-      if (writer.flush())
-        db.exec('pragma wal_checkpoint(truncate)');
+      // The write-ahead log still contains the deleted rows.
+      writer.runAfterCommit(() => db.exec('pragma wal_checkpoint(truncate)'));
     },
     close(): void {
       writer.close();

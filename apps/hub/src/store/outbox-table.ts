@@ -48,6 +48,7 @@ export function createOutboxTable(db: Database, writer: Writer) {
 
   function trimFresh(): void {
     const newest = new Map(fresh.map(row => [row.topic, row]));
+    fresh = fresh.filter(row => !row.supersedes || newest.get(row.topic) === row);
     let excess = fresh.length - UNWRITTEN_LIMIT * KEPT_SHARE;
     fresh = fresh.filter(row => newest.get(row.topic) === row || excess-- <= 0);
   }

@@ -16,6 +16,7 @@ export function createWriter(db: Database, log: Log) {
   const parts: Part[] = [];
   /** `flushed` follows every attempt, also one that failed. */
   const events = new EventEmitter<{ flushed: [] }>();
+  const commitCallbacks: (() => void)[] = [];
   let timer: NodeJS.Timeout | undefined;
   let retry: NodeJS.Timeout | undefined;
 
@@ -30,6 +31,11 @@ export function createWriter(db: Database, log: Log) {
         db.exec('rollback');
     }
     parts.forEach(part => part.written());
+    // A callback that throws stays queued for the retry.
+    while (commitCallbacks[0]) {
+      commitCallbacks[0]();
+      commitCallbacks.shift();
+    }
   }
 
   /** Answers whether everything is on the disk. */
@@ -53,6 +59,11 @@ export function createWriter(db: Database, log: Log) {
   return {
     events,
     flush,
+    /** Calls `callback` once all pending changes are on disk: synchronously, unless the write fails. */
+    runAfterCommit(callback: () => void): void {
+      commitCallbacks.push(callback);
+      flush();
+    },
     add: (part: Part): void => void parts.push(part),
     schedule(): void {
       timer ??= setTimeout(() => {

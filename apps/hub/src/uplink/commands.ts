@@ -26,10 +26,13 @@ export function createCommandHandler(context: HubContext, parts: { sender: Sende
   const { sender, actions, offAfter } = parts;
   /** Each command's expiry. Once that is well past, a repeat is dropped for its age. */
   const seen = store.collection<number>('commands');
+  /** IDs of the commands in progress. A release clears it, because their outcomes name the old home's devices. */
+  const pendingIds = new Set<string>();
 
+  events.on('config', config => config === null && pendingIds.clear());
   events.on('minute', now => seen.forEach((expiry, cmdId) => Math.abs(now - expiry) > MINUTE && seen.delete(cmdId)));
 
-  async function carryOut(command: HubCommand, options: SendOptions): Promise<Outcome> {
+  async function executeCommand(command: HubCommand, options: SendOptions): Promise<Outcome> {
     if ('sceneId' in command) {
       const steps = actions.scene(command.sceneId);
       return steps
@@ -65,20 +68,19 @@ export function createCommandHandler(context: HubContext, parts: { sender: Sende
   return async (command: HubCommand): Promise<void> => {
     const { cmdId, source } = command;
     const expiry = Date.parse(command.expiresAt);
-    const within = Math.min(expiry - time.now(), TIMINGS.commandLife);
+    const within = Math.min(expiry - time.getLatestServerTime(), TIMINGS.commandLife);
     if (within <= 0 || seen.has(cmdId))
       return;
-    const outcome = carryOut(command, {
+    seen.set(cmdId, expiry);
+    pendingIds.add(cmdId);
+    const outcome = await executeCommand(command, {
       origin: { source },
       within,
       confirm: true,
     });
-    seen.set(cmdId, expiry);
-    outbox.add({
-      type: 'outcome',
-      cmdId,
-      ...await outcome,
-    });
+    if (!pendingIds.delete(cmdId))
+      return;
+    outbox.add({ type: 'outcome', cmdId, ...outcome });
     events.emit('urgent');
   };
 }

@@ -1,5 +1,5 @@
 import type { HubConfig } from '@porchlight/contract/hub-config';
-import type { HubCommand } from '@porchlight/contract/hub-socket';
+import type { HubCommand, HubHandshake } from '@porchlight/contract/hub-socket';
 import type * as z from 'zod';
 import type { HubContext } from '../context';
 import { configMessageSchema, hubCommandSchema, pairingMessageSchema, welcomeSchema } from '@porchlight/contract/hub-socket';
@@ -10,8 +10,8 @@ import { startDelivery } from './delivery';
 import { dial } from './socket';
 import { createWatchdog } from './watchdog';
 
-// A slower answer says too little about the time.
-const SLOWEST_TIME_SAMPLE = 3 * SECOND;
+// A heartbeat with a longer round trip is too imprecise as a time sample.
+const MAX_SAMPLE_ROUND_TRIP = 3 * SECOND;
 
 type UplinkOptions = {
   server: URL;
@@ -25,11 +25,18 @@ type UplinkOptions = {
 
 export function startUplink(context: HubContext, options: UplinkOptions) {
   const { store, time, clock, events, status, log } = context;
-  const { socket, hangUp } = dial(options.server, () => ({
-    secret: options.secret,
-    firmware: manifest.version,
-    ...(store.own.get('resetUntold') && { reset: true }),
-  }), log);
+  let handshakeSentAt = time.monotonic();
+
+  function createHandshake(): HubHandshake {
+    handshakeSentAt = time.monotonic();
+    return {
+      secret: options.secret,
+      firmware: manifest.version,
+      ...(store.own.get('resetUntold') && { reset: true }),
+    };
+  }
+
+  const { socket, hangUp } = dial(options.server, createHandshake, log);
   const expectReply = createWatchdog(socket);
   const delivery = startDelivery(context, socket, expectReply);
 
@@ -41,10 +48,10 @@ export function startUplink(context: HubContext, options: UplinkOptions) {
       radioReady: status.radioReady,
       configHash: options.configHash(),
     }, expectReply(({ now }) => {
-      const trip = time.monotonic() - sent;
+      const roundTrip = time.monotonic() - sent;
       const serverTime = Date.parse(now);
-      if (trip >= 0 && trip <= SLOWEST_TIME_SAMPLE && Number.isFinite(serverTime))
-        time.learn(serverTime, trip);
+      if (roundTrip >= 0 && roundTrip <= MAX_SAMPLE_ROUND_TRIP && Number.isFinite(serverTime))
+        time.applyServerTime(serverTime, roundTrip);
     }));
   }
 
@@ -59,12 +66,9 @@ export function startUplink(context: HubContext, options: UplinkOptions) {
   }
 
   socket.on('welcome', checked(welcomeSchema, ({ now }) => {
-    // Nothing says how long a welcome was on its way, so a heartbeat's time is the better one.
-    if (!time.fromServer()) {
-      time.learn(Date.parse(now), time.trusted()
-        ? SECOND
-        : 0);
-    }
+    // A welcome can be delayed for long, so it is used only until a heartbeat has given a better sample.
+    if (!time.fromServer())
+      time.applyServerTime(Date.parse(now), Math.max(0, time.monotonic() - handshakeSentAt));
     if (store.own.get('resetUntold')) {
       store.own.set('resetUntold', false);
       store.flush();
@@ -79,9 +83,10 @@ export function startUplink(context: HubContext, options: UplinkOptions) {
   }));
   socket.on('command', checked(hubCommandSchema, options.command));
   socket.on('pairing', checked(pairingMessageSchema, ({ until }) => options.pair(until)));
-  socket.on('release', (forgotten) => {
+  socket.on('release', (acknowledge) => {
     options.release();
-    forgotten();
+    // If the deletion is lost in a restart, the server must still have the release pending.
+    store.runAfterCommit(acknowledge);
     heartbeat();
   });
   socket.on('probe', here => here());

@@ -1,7 +1,7 @@
 import type { HubSocket } from './socket';
 import { SECOND } from '@porchlight/contract/limits';
 
-const PATIENCE = 20 * SECOND;
+const REPLY_TIMEOUT = 20 * SECOND;
 
 /** Wraps the handler of a reply. If the reply does not come, the link is taken for dead and dialled again. */
 export type ExpectReply = <Reply>(handle: (reply: Reply) => void) => (reply: Reply) => void;
@@ -10,7 +10,7 @@ export function createWatchdog(socket: HubSocket): ExpectReply {
   const waits = new Set<NodeJS.Timeout>();
 
   const expectReply: ExpectReply = (handle) => {
-    const wait = setTimeout(() => socket.io.engine.close(), PATIENCE);
+    const wait = setTimeout(() => socket.io.engine.close(), REPLY_TIMEOUT);
     waits.add(wait);
     return (reply) => {
       clearTimeout(wait);
