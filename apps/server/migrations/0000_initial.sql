@@ -10,6 +10,15 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "account_codes" (
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "account_codes_user_id_purpose_pk" PRIMARY KEY("user_id","purpose"),
+	CONSTRAINT "account_codes_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -200,7 +209,13 @@ CREATE TABLE "memberships" (
 	"user_id" uuid,
 	"role" text NOT NULL,
 	"joined_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "memberships_userId_homeId_unique" UNIQUE("user_id","home_id")
+	"invited_email" text,
+	"invited_by" uuid,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_code_hash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "memberships_userId_homeId_unique" UNIQUE("user_id","home_id"),
+	CONSTRAINT "memberships_invitedEmail_homeId_unique" UNIQUE("invited_email","home_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rooms" (
@@ -217,6 +232,7 @@ CREATE TABLE "scenes" (
 	"items" json NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -232,6 +248,7 @@ ALTER TABLE "homes" ADD CONSTRAINT "homes_hub_id_hubs_id_fk" FOREIGN KEY ("hub_i
 ALTER TABLE "outbox_cursors" ADD CONSTRAINT "outbox_cursors_hub_id_hubs_id_fk" FOREIGN KEY ("hub_id") REFERENCES "public"."hubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_memberships_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scenes" ADD CONSTRAINT "scenes_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
@@ -249,5 +266,6 @@ CREATE INDEX "events_of_device" ON "events" USING btree ("device_id","at","id");
 CREATE INDEX "events_of_device_by_kind" ON "events" USING btree ("device_id","kind","at","id");--> statement-breakpoint
 CREATE INDEX "events_of_user" ON "events" USING btree ("user_id") WHERE "events"."user_id" is not null;--> statement-breakpoint
 CREATE INDEX "memberships_home_id_index" ON "memberships" USING btree ("home_id");--> statement-breakpoint
+CREATE INDEX "memberships_invited_by_index" ON "memberships" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "scenes_home_id_index" ON "scenes" USING btree ("home_id");

@@ -35,7 +35,12 @@ export async function createServer(given: Pick<Context, 'db' | 'mailer' | 'clock
     auth: createAuth(db, settings),
     bus: createBus(io, db, log),
     jobs,
-    mailQueue: createMailQueue({ ...given, jobs, log }),
+    mailQueue: createMailQueue({
+      ...given,
+      jobs,
+      log,
+      repeat: repeater.repeat,
+    }),
     observers: [],
     repeat: repeater.repeat,
   };

@@ -1,5 +1,6 @@
 import type { Route } from './route';
 import * as z from 'zod';
+import { codeInput } from './codes';
 import { emailInput, nameInput, newPasswordInput, passwordInput } from './typed-input';
 import { idSchema, instantSchema, roleSchema } from './values';
 
@@ -57,5 +58,68 @@ export const accountRoutes = {
         role: roleSchema,
       })),
     }),
+  },
+  changeProfile: {
+    method: 'PATCH',
+    url: '/account',
+    summary: 'Change the display name',
+    access: 'user',
+    body: z.object({ displayName: nameInput }),
+    response: userSchema,
+  },
+  changePassword: {
+    method: 'PUT',
+    url: '/account/password',
+    summary: 'Change the password and end every other session',
+    access: 'user',
+    body: z.object({ password: passwordInput, newPassword: newPasswordInput }),
+  },
+  requestPasswordReset: {
+    method: 'POST',
+    url: '/auth/forgot-password',
+    summary: 'Send a reset code by e-mail; the response is the same for an address without an account',
+    access: 'public',
+    body: z.object({ email: emailInput }),
+  },
+  resetPassword: {
+    method: 'POST',
+    url: '/auth/reset-password',
+    summary: 'Set a new password with a reset code, end every session and sign in',
+    access: 'public',
+    body: z.object({ code: codeInput, password: newPasswordInput }),
+    response: sessionSchema,
+  },
+  requestEmailConfirmation: {
+    method: 'POST',
+    url: '/account/confirmation',
+    summary: 'Send a new confirmation code by e-mail',
+    access: 'user',
+  },
+  confirmEmail: {
+    method: 'POST',
+    url: '/auth/confirm-email',
+    summary: 'Confirm an e-mail address with its code',
+    access: 'public',
+    body: z.object({ code: codeInput }),
+  },
+  previewDeletion: {
+    method: 'GET',
+    url: '/account/deletion',
+    summary: 'The homes that deleting the account would delete',
+    access: 'user',
+    response: z.object({
+      homes: z.array(z.object({
+        id: idSchema,
+        name: z.string(),
+        otherMemberCount: z.int(),
+      })),
+    }),
+  },
+  remove: {
+    method: 'DELETE',
+    url: '/account',
+    summary: 'Delete the account and the homes that it alone owns, and release their hubs',
+    access: 'user',
+    body: z.object({ password: passwordInput }),
   },
 } as const satisfies Record<string, Route>;

@@ -10,6 +10,7 @@ import { addEvents } from './events/routes';
 import { addHealth } from './health/routes';
 import { addHomes } from './homes/routes';
 import { addHubs } from './hubs/routes';
+import { addMembers } from './members/routes';
 import { addRooms } from './rooms/routes';
 import { addScenes } from './scenes/routes';
 
@@ -25,6 +26,7 @@ export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
   addHealth,
   addHomes,
   addHubs,
+  addMembers,
   addRooms,
   addScenes,
 ];

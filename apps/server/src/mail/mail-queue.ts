@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import type { MailContent } from './render-mail';
 import { createHmac } from 'node:crypto';
-import { DAY } from '@porchlight/contract/limits';
+import { DAY, HOUR } from '@porchlight/contract/limits';
 import { symmetricDecrypt, symmetricEncrypt } from 'better-auth/crypto';
 import { sql } from 'drizzle-orm';
 import { newId } from '../database/columns';
@@ -26,15 +26,16 @@ export type MailQueue = {
 type MailJob = { ciphertext: string; expiresAt: number };
 type SmtpError = { code?: string; command?: string; responseCode?: number };
 
+const JOB_NAME = 'send-mail';
 const DEFAULT_TTL = DAY;
 
 /** Messages contain addresses and single-use codes, so job rows store them encrypted and errors are logged without their text. */
-export function createMailQueue({ jobs, mailer, settings, log }: Pick<Context, 'jobs' | 'mailer' | 'settings' | 'log'>): MailQueue {
+export function createMailQueue({ db, jobs, mailer, settings, log, repeat }: Pick<Context, 'db' | 'jobs' | 'mailer' | 'settings' | 'log' | 'repeat'>): MailQueue {
   const deriveKey = (label: string): string => createHmac('sha256', settings.AUTH_SECRET).update(`mail queue:${label}`).digest('hex');
   const getJobKeyPrefix = (address: string): string => `mail:${deriveKey(`recipient:${address}`)}:`;
   const encryptionKey = deriveKey('encryption');
 
-  const enqueueJob = jobs.define<MailJob>('send-mail', async ({ ciphertext, expiresAt }) => {
+  const enqueueJob = jobs.define<MailJob>(JOB_NAME, async ({ ciphertext, expiresAt }) => {
     if (Date.now() >= expiresAt)
       return log.warn('Discarded a mail message that was not delivered within its TTL');
     const content: MailContent = JSON.parse(await symmetricDecrypt({ key: encryptionKey, data: ciphertext }));
@@ -48,6 +49,10 @@ export function createMailQueue({ jobs, mailer, settings, log }: Pick<Context, '
       throw new Error(`SMTP delivery failed: code=${code}, command=${command}, responseCode=${responseCode}`);
     }
   });
+
+  // A job that is replaced or cancelled during a failing attempt is never retried, and graphile-worker keeps its row.
+  repeat(HOUR, () => db.execute(sql`select graphile_worker.complete_jobs(
+    array(select id from graphile_worker.jobs where task_identifier = ${JOB_NAME} and attempts >= max_attempts))`));
 
   return {
     async enqueue(tx, content, { ttl = DEFAULT_TTL, key = newId() } = {}) {

@@ -1,19 +1,38 @@
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { accountRoutes } from '@porchlight/contract/accounts';
+import { HOUR } from '@porchlight/contract/limits';
 import { eq } from 'drizzle-orm';
 import { found } from '../../http/errors';
 import { homes } from '../homes/tables';
 import { memberships } from '../members/tables';
+import { sendAccountCode } from './account-codes';
+import { addConfirmationRoutes } from './confirmation-routes';
+import { deleteAccount, listSolelyOwnedHomes } from './delete-account';
+import { addPasswordRoutes } from './password-routes';
+import { createPasswordVerifier } from './passwords';
+import { pruneExpiredSessionsAndCodes } from './prune';
 import { createSignIn, createSignUp } from './sign-in';
 import { sessions, users } from './tables';
-import { userRecord } from './user-record';
+import { getUser, userRecord } from './user-record';
 
-export function addAccounts({ serve }: Api, ctx: Context): void {
+export function addAccounts(api: Api, ctx: Context): void {
+  const { serve } = api;
   const signUp = createSignUp(ctx);
   const signIn = createSignIn(ctx);
+  const verifyPassword = createPasswordVerifier(ctx);
 
-  serve(accountRoutes.signUp, ({ body, ip }) => signUp(body, ip));
+  addConfirmationRoutes(api, ctx);
+  addPasswordRoutes(api, ctx);
+  ctx.repeat(HOUR, () => pruneExpiredSessionsAndCodes(ctx));
+
+  serve(accountRoutes.signUp, async ({ body, ip }) => {
+    const session = await signUp(body, ip);
+    // The account exists by now, and the user can request another code.
+    await sendAccountCode(ctx, session.user, 'emailConfirmation').catch(err => ctx.log.error({ err }, 'Failed to enqueue the confirmation mail'));
+    return session;
+  });
+
   serve(accountRoutes.signIn, ({ body, ip }) => signIn(body, ip));
 
   serve(accountRoutes.signOut, async ({ caller: { sessionId } }) => {
@@ -23,7 +42,7 @@ export function addAccounts({ serve }: Api, ctx: Context): void {
 
   serve(accountRoutes.read, async ({ caller: { userId } }) => {
     const [user, ownHomes] = await Promise.all([
-      ctx.db.select().from(users).where(eq(users.id, userId)),
+      getUser(ctx.db, userId),
       ctx.db
         .select({ id: homes.id, name: homes.name, role: memberships.role })
         .from(memberships)
@@ -32,8 +51,20 @@ export function addAccounts({ serve }: Api, ctx: Context): void {
         .orderBy(memberships.joinedAt),
     ]);
     return {
-      user: userRecord(found(user, 'Account')),
+      user: userRecord(user),
       homes: ownHomes,
     };
+  });
+
+  serve(accountRoutes.changeProfile, async ({ caller, body }) => {
+    const rows = await ctx.db.update(users).set({ name: body.displayName }).where(eq(users.id, caller.userId)).returning();
+    return userRecord(found(rows, 'Account'));
+  });
+
+  serve(accountRoutes.previewDeletion, async ({ caller }) => ({ homes: await listSolelyOwnedHomes(ctx.db, caller.userId) }));
+
+  serve(accountRoutes.remove, async ({ caller, body }) => {
+    await verifyPassword(caller.userId, body.password);
+    await deleteAccount(ctx, caller.userId);
   });
 }

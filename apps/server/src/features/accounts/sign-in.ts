@@ -9,7 +9,7 @@ import { users } from './tables';
 import { userRecord } from './user-record';
 
 type Login = { email: string; password: string };
-type Session = { token: string; user: User };
+export type Session = { token: string; user: User };
 
 function sessionOf(answer: { headers: Headers; response: { user: Parameters<typeof userRecord>[0] } }): Session {
   const token = answer.headers.get('set-auth-token');
@@ -19,6 +19,18 @@ function sessionOf(answer: { headers: Headers; response: { user: Parameters<type
     token,
     user: userRecord(answer.response.user),
   };
+}
+
+/** Not rate-limited: the caller applies its own limit. */
+export async function openSession(ctx: Context, login: Login): Promise<Session> {
+  try {
+    return sessionOf(await ctx.auth.api.signInEmail({ body: login, returnHeaders: true }));
+  }
+  catch (error) {
+    if (isAPIError(error) && error.statusCode < 500)
+      throw new ApiError(401, { code: 'wrong_login', message: 'Wrong e-mail address or password' });
+    throw error;
+  }
 }
 
 export function createSignUp(ctx: Context): (login: Login & { displayName?: string }, ip: string) => Promise<Session> {
@@ -48,19 +60,8 @@ export function createSignIn(ctx: Context): (login: Login, ip: string) => Promis
   const byIp = sharedRateLimit(ctx, 'sign-in-ip', { points: 200, period });
   const byEmail = sharedRateLimit(ctx, 'sign-in-email', { points: 50, period });
 
-  async function attempt(body: Login): Promise<Session> {
-    try {
-      return sessionOf(await ctx.auth.api.signInEmail({ body, returnHeaders: true }));
-    }
-    catch (error) {
-      if (isAPIError(error) && error.statusCode < 500)
-        throw new ApiError(401, { code: 'wrong_login', message: 'Wrong e-mail address or password' });
-      throw error;
-    }
-  }
-
   return (login, ip) =>
     byPair.countFailure(`${ip} ${login.email}`, () =>
       byIp.countFailure(ip, () =>
-        byEmail.countFailure(login.email, () => attempt(login))));
+        byEmail.countFailure(login.email, () => openSession(ctx, login))));
 }

@@ -1,6 +1,7 @@
-// better-auth reads and writes these, under its own names for their fields.
-import { boolean, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { primaryId } from '../../database/columns';
+// better-auth reads and writes all of these but `account_codes`, under its own names for their fields.
+import type { CodePurpose } from '@porchlight/contract/codes';
+import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../../database/columns';
 
 const date = () => timestamp({ withTimezone: true, precision: 3 });
 function dates() {
@@ -18,6 +19,7 @@ export const users = pgTable('users', {
   image: text(),
   ...dates(),
 });
+export type UserRow = typeof users.$inferSelect;
 
 export const sessions = pgTable('sessions', {
   id: primaryId(),
@@ -56,4 +58,18 @@ export const verifications = pgTable('verifications', {
   ...dates(),
 }, table => [
   index().on(table.identifier),
+]);
+
+export type AccountCodePurpose = Exclude<CodePurpose, 'invitation'>;
+
+/** A user has at most one valid code for each purpose. */
+export const accountCodes = pgTable('account_codes', {
+  userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+  purpose: text().$type<AccountCodePurpose>().notNull(),
+  codeHash: text().notNull().unique('account_codes_code_hash_unique'),
+  expiresAt: instant().notNull(),
+}, table => [
+  primaryKey({
+    columns: [table.userId, table.purpose],
+  }),
 ]);

@@ -1,7 +1,11 @@
 import type { User } from '@porchlight/contract/accounts';
-import type { users } from './tables';
+import type { Queries } from '../../database/connect';
+import type { UserRow } from './tables';
+import { eq } from 'drizzle-orm';
+import { found } from '../../http/errors';
+import { users } from './tables';
 
-export function userRecord(row: Pick<typeof users.$inferSelect, 'id' | 'email' | 'emailVerified' | 'name' | 'createdAt'>): User {
+export function userRecord(row: Pick<UserRow, 'id' | 'email' | 'emailVerified' | 'name' | 'createdAt'>): User {
   return {
     id: row.id,
     email: row.email,
@@ -9,4 +13,8 @@ export function userRecord(row: Pick<typeof users.$inferSelect, 'id' | 'email' |
     displayName: row.name,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+export async function getUser(db: Queries, userId: string): Promise<UserRow> {
+  return found(await db.select().from(users).where(eq(users.id, userId)), 'Account');
 }

@@ -1,0 +1,42 @@
+import type { MailContent } from '../../mail/render-mail';
+import type { Settings } from '../../settings';
+import type { AccountCodePurpose } from './tables';
+import { CODE_LIFETIMES } from '@porchlight/contract/codes';
+import { HOUR, MINUTE } from '@porchlight/contract/limits';
+import { buildAppLink } from '../app-links/app-link';
+
+type MailTemplate = Omit<MailContent, 'to'>;
+
+export const CONFIRMATION_PAGE_PATH = '/confirm-email';
+
+const CODE_LABEL = 'Or type this code into the app:';
+
+// Anyone can sign up with any address, so these messages contain no text that a user wrote.
+export const CODE_MAIL_BUILDERS: Record<AccountCodePurpose, (settings: Settings, code: string) => MailTemplate> = {
+  passwordReset: (settings, code) => ({
+    subject: 'Reset your Porchlight password',
+    heading: 'Reset your password',
+    paragraphs: [`Open this link on your phone or tablet to choose a new password. It works once, within ${CODE_LIFETIMES.passwordReset / MINUTE} minutes.`],
+    action: {
+      label: 'Choose a new password',
+      url: buildAppLink(settings, 'reset-password', code),
+    },
+    code: { label: CODE_LABEL, value: code },
+    footer: 'If you did not ask for this, you can ignore it. Your password stays as it is.',
+  }),
+  emailConfirmation: (settings, code) => ({
+    subject: 'Confirm your e-mail address',
+    heading: 'Is this your address?',
+    paragraphs: [`Confirm it, and Porchlight can e-mail you when something happens at home. The link works for ${CODE_LIFETIMES.emailConfirmation / HOUR} hours.`],
+    action: { label: 'Confirm my address', url: `${settings.PUBLIC_URL}${CONFIRMATION_PAGE_PATH}?code=${code}` },
+    code: { label: CODE_LABEL, value: code },
+    footer: 'If you did not sign up for Porchlight, you can ignore this. No alerts will be sent to you.',
+  }),
+};
+
+export const PASSWORD_CHANGED_MAIL: MailTemplate = {
+  subject: 'Your Porchlight password was changed',
+  heading: 'Your password was changed',
+  paragraphs: ['Your other phones and tablets have been signed out. Sign in on them with the new password.'],
+  footer: 'If this was not you, choose “Forgot password?” in the app now to take your account back.',
+};

@@ -1,0 +1,66 @@
+import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
+import type { Caller } from '../access/admit';
+import type { Session } from './sign-in';
+import type { UserRow } from './tables';
+import { MINUTE } from '@porchlight/contract/limits';
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
+import { and, eq, ne } from 'drizzle-orm';
+import { transaction } from '../../database/transaction';
+import { ApiError } from '../../http/errors';
+import { sharedRateLimit } from '../../http/rate-limit';
+import { consumeAccountCode, sendAccountCode } from './account-codes';
+import { PASSWORD_CHANGED_MAIL } from './account-mail';
+import { openSession } from './sign-in';
+import { accountCodes, credentials, sessions, users } from './tables';
+import { getUser } from './user-record';
+
+type PasswordUpdate = { user: UserRow; passwordHash: string; exceptSessionId?: string };
+
+/** Returns a rate-limited check of a signed-in user's password. It throws 403, because the app signs out on 401. */
+export function createPasswordVerifier(ctx: Context): (userId: string, password: string) => Promise<void> {
+  const attemptLimit = sharedRateLimit(ctx, 'password-attempt', { points: 10, period: 15 * MINUTE });
+  return (userId, password) => attemptLimit.countFailure(userId, async () => {
+    const [credential] = await ctx.db.select({ hash: credentials.password }).from(credentials).where(eq(credentials.userId, userId));
+    if (!credential?.hash || !await verifyPassword({ hash: credential.hash, password }))
+      throw new ApiError(403, { code: 'wrong_password', message: 'That is not your current password', field: 'password' });
+  });
+}
+
+/** Stores `passwordHash`, invalidates the reset code and deletes the sessions. Returns the deleted sessions. */
+async function storePassword(ctx: Context, tx: Queries, { user, passwordHash, exceptSessionId }: PasswordUpdate): Promise<{ sessionId: string }[]> {
+  await tx.delete(accountCodes).where(and(eq(accountCodes.userId, user.id), eq(accountCodes.purpose, 'passwordReset')));
+  await tx.update(credentials).set({ password: passwordHash }).where(eq(credentials.userId, user.id));
+  await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_CHANGED_MAIL });
+  return tx
+    .delete(sessions)
+    .where(and(eq(sessions.userId, user.id), exceptSessionId
+      ? ne(sessions.id, exceptSessionId)
+      : undefined))
+    .returning({ sessionId: sessions.id });
+}
+
+export async function changePassword(ctx: Context, caller: Caller, newPassword: string): Promise<void> {
+  const user = await getUser(ctx.db, caller.userId);
+  const passwordHash = await hashPassword(newPassword);
+  const revokedSessions = await transaction(ctx.db, tx => storePassword(ctx, tx, { user, passwordHash, exceptSessionId: caller.sessionId }));
+  await Promise.all(revokedSessions.map(session => ctx.bus.publish('accessEnded', session)));
+}
+
+/** Does nothing for an `email` without an account. */
+export async function requestPasswordReset(ctx: Context, email: string): Promise<void> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
+  if (user)
+    await sendAccountCode(ctx, user, 'passwordReset');
+}
+
+export async function resetPassword(ctx: Context, { code, password }: { code: string; password: string }): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  const { id: userId, email } = await transaction(ctx.db, async (tx) => {
+    const user = await consumeAccountCode(ctx, tx, { purpose: 'passwordReset', code });
+    await storePassword(ctx, tx, { user, passwordHash });
+    return user;
+  });
+  await ctx.bus.publish('accessEnded', { userId });
+  return openSession(ctx, { email, password });
+}
