@@ -4,18 +4,25 @@ import { LIMITS } from './limits';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and nobody means to type a control code.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+/** Converts full-width characters to ASCII, and removes the invisible formatting characters of pasted text. */
+function normalizeText(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Cf}/gu, '').trim();
+}
 
 export const nameInput = z
   .string('Enter a name')
   .max(1000, { error: `Use at most ${LIMITS.nameLength} characters`, abort: true })
   .overwrite(text => text.normalize('NFC').replace(/[\s\u200B]+/g, ' ').trim())
-  .min(1, 'Enter a name')
+  .min(1, { error: 'Enter a name', abort: true })
+  .refine(text => VISIBLE_CHARACTER.test(text), 'Enter a name')
   .refine(text => [...text].length <= LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters`)
   .refine(text => !UNPRINTABLE.test(text), 'Remove the unprintable characters');
 
 export const emailInput = z
   .string('Enter an e-mail address')
-  .trim()
+  .overwrite(normalizeText)
   .toLowerCase()
   .min(1, 'Enter an e-mail address')
   .max(254, 'An e-mail address has at most 254 characters')
@@ -34,7 +41,7 @@ export const newPasswordInput = z
 /** Crockford base 32, in any case and grouping, with its look-alike letters. */
 export const hubIdInput = z
   .string('Enter the hub ID')
-  .overwrite(text => text.toUpperCase().replace(/^\s*HUB ID:|[\s\-._\u2010-\u2015]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1'))
+  .overwrite(text => normalizeText(text).toUpperCase().replace(/^HUB ID:|[\s\-._\u2010-\u2015]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1'))
   .length(12, { error: 'A hub ID has 12 letters and digits', abort: true })
   .regex(/^[0-9A-Z]+$/, 'A hub ID has only letters and digits');
 
@@ -44,7 +51,7 @@ export function formatHubId(id: string): string {
 }
 
 function readDecimal(text: string): number {
-  const clean = text.trim().replace(/^[\u2212\u2013-]\s*/, '-').replace(',', '.');
+  const clean = normalizeText(text).replace(/^[\u2212\u2013-]\s*/, '-').replace(',', '.');
   return /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)$/.test(clean)
     ? Number(clean)
     : Number.NaN;
@@ -88,20 +95,32 @@ export const tariffInput = numberInput(
 
 export const currencyInput = z.string().trim().toUpperCase().regex(/^[A-Z]{3}$/, 'Enter a three-letter currency code, like EUR');
 
+/** Converts `7:30`, `7.30`, `7h30` or `0730` to `07:30`. Returns other text unchanged. */
+function normalizeClockTime(text: string): string {
+  const [, hours, minutes] = /^(\d{1,2})(?:\s*[:.,h]\s*|\s*)(\d{2})$/i.exec(normalizeText(text)) ?? [];
+  return hours
+    ? `${hours.padStart(2, '0')}:${minutes}`
+    : text;
+}
+
 export const clockTimeInput = z
   .string('Choose a time')
-  .trim()
-  .overwrite(text => text.replace(/^(\d{1,2})\s*[:.h]\s*(\d{2})$/i, '$1:$2').padStart(5, '0'))
+  .overwrite(normalizeClockTime)
   .regex(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'Enter a 24-hour time, like 07:30');
 
+// Intl also accepts these legacy IDs, which are ambiguous (it reads BST as Bangladesh) and which Temporal rejects.
+const LEGACY_ZONE_ID = /^(?:(?!UTC|GMT)[A-Z]{3}$|SystemV\/|US\/Pacific-New|Canada\/East-Saskatchewan)/i;
+
 function resolveTimeZone(text: string): string {
-  const typed = text.trim().replace(/\s*\/\s*/g, '/').replace(/\s+/g, '_');
+  const typed = normalizeText(text).replace(/\s*\/\s*/g, '/').replace(/\s+/g, '_');
+  if (LEGACY_ZONE_ID.test(typed))
+    return '';
   try {
     const known = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone;
     // Intl answers Asia/Kolkata with its older name, so a renamed zone keeps the name that was given.
-    return known.toLowerCase() === typed.toLowerCase()
+    return known.toLowerCase() === typed.toLowerCase() || known === 'UTC'
       ? known
-      : typed.replace(/(?:^|[/_])[a-z]/g, start => start.toUpperCase());
+      : typed.replace(/[a-z]{3,}/gi, word => word.charAt(0).toUpperCase() + word.slice(1).toLowerCase());
   }
   catch {
     return '';
