@@ -1,9 +1,10 @@
-// All of Porchlight but the app, in one process: the real server, a mailbox, a settable clock and virtual hubs.
+// All of Porchlight but the app, in one process: the real server, a mailbox, vendor stand-ins, a settable clock and virtual hubs.
 import type { Radio } from '@porchlight/hub/radio';
 import type { SettableClock } from './clock';
 import type { House } from './house/house';
 import type { VirtualHub } from './hubs/virtual-hub';
 import type { Mailbox } from './mailbox';
+import type { Vendors } from './vendors/vendors';
 import { randomBytes } from 'node:crypto';
 import { createServer } from '@porchlight/server/create-server';
 import { connectDatabase } from '@porchlight/server/database/connect';
@@ -16,6 +17,7 @@ import { createVirtualRadio } from './house/virtual-radio';
 import { startVirtualHub } from './hubs/virtual-hub';
 import { startMailbox } from './mailbox';
 import { LOOPBACK, tryPort } from './ports';
+import { startVendors } from './vendors/vendors';
 
 export type Stack = {
   /** The server's address, which a restart keeps. */
@@ -25,6 +27,7 @@ export type Stack = {
   settings: ReturnType<typeof readSettings>;
   clock: SettableClock;
   mailbox: Mailbox;
+  vendors: Vendors;
   /** The running hubs, by ID. */
   hubs: Map<string, VirtualHub>;
   /** Starts a hub and waits until it is connected. By default it is new, and its house is empty. */
@@ -44,9 +47,11 @@ type Options = {
   /** The server's settings, over the stack's own. */
   env?: Record<string, string | undefined>;
   clock?: SettableClock;
+  /** Where the vendor stand-ins keep their linked accounts between runs. */
+  vendorAccountsFile?: string;
 };
 
-export async function startStack({ databaseUrl, env, clock = createSettableClock() }: Options = {}): Promise<Stack> {
+export async function startStack({ databaseUrl, env, clock = createSettableClock(), vendorAccountsFile }: Options = {}): Promise<Stack> {
   const database = databaseUrl
     ? { url: databaseUrl, drop: undefined }
     : await createThrowawayDatabase();
@@ -54,6 +59,7 @@ export async function startStack({ databaseUrl, env, clock = createSettableClock
   const mailbox = await startMailbox();
   const port = Number(env?.PORT) || await tryPort(0);
   const url = `http://${LOOPBACK}:${port}`;
+  const vendors = await startVendors({ serverUrl: url, accountsFile: vendorAccountsFile });
   const settings = readSettings({
     HOST: LOOPBACK,
     PUBLIC_URL: url,
@@ -61,6 +67,7 @@ export async function startStack({ databaseUrl, env, clock = createSettableClock
     MAIL_FROM: 'Porchlight <porchlight@example.com>',
     LOG_LEVEL: 'error',
     RATE_LIMIT_FACTOR: '10000',
+    ...vendors.env,
     ...env,
     SMTP_URL: mailbox.url,
     DATABASE_URL: database.url,
@@ -82,6 +89,7 @@ export async function startStack({ databaseUrl, env, clock = createSettableClock
     settings,
     clock,
     mailbox,
+    vendors,
     hubs,
     async startHub({ house = createHouse(clock), radio = createVirtualRadio(house), storeFile = ':memory:' } = {}) {
       const hub = await startVirtualHub({
@@ -132,6 +140,7 @@ export async function startStack({ databaseUrl, env, clock = createSettableClock
       await stack.stopServer();
       await Promise.all([
         mailbox.close(),
+        vendors.close(),
         db.$client.end(),
       ]);
       await database.drop?.();

@@ -84,6 +84,7 @@ export async function startServices(options: DevOptions, lifecycle: Lifecycle): 
   const stack = await startStack({
     databaseUrl: DATABASE_URL,
     env: createServerEnv(options, serverUrl),
+    vendorAccountsFile: join(dataDirectory, 'vendor-accounts.json'),
   });
   lifecycle.addCleanup(stack.close);
 

@@ -203,6 +203,52 @@ CREATE TABLE "outbox_cursors" (
 	CONSTRAINT "outbox_cursors_hub_id_run_id_pk" PRIMARY KEY("hub_id","run_id")
 );
 --> statement-breakpoint
+CREATE TABLE "access_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"service" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"scope" text[],
+	"code_challenge" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_alerts" (
+	"link_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	CONSTRAINT "link_alerts_link_id_event_id_pk" PRIMARY KEY("link_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"membership_id" uuid,
+	"service" text NOT NULL,
+	"status" text NOT NULL,
+	"linked_at" timestamp (3) with time zone NOT NULL,
+	"encrypted_event_grant" text,
+	CONSTRAINT "links_membershipId_service_unique" UNIQUE("membership_id","service")
+);
+--> statement-breakpoint
+CREATE TABLE "published_endpoints" (
+	"link_id" uuid NOT NULL,
+	"endpoint_id" uuid NOT NULL,
+	"description_hash" text NOT NULL,
+	"state" json NOT NULL,
+	CONSTRAINT "published_endpoints_link_id_endpoint_id_pk" PRIMARY KEY("link_id","endpoint_id")
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"link_id" uuid NOT NULL,
+	"scope" text[]
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"home_id" uuid NOT NULL,
@@ -246,6 +292,13 @@ ALTER TABLE "events" ADD CONSTRAINT "events_home_id_homes_id_fk" FOREIGN KEY ("h
 ALTER TABLE "events" ADD CONSTRAINT "events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "homes" ADD CONSTRAINT "homes_hub_id_hubs_id_fk" FOREIGN KEY ("hub_id") REFERENCES "public"."hubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox_cursors" ADD CONSTRAINT "outbox_cursors_hub_id_hubs_id_fk" FOREIGN KEY ("hub_id") REFERENCES "public"."hubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_refresh_token_hash_refresh_tokens_hash_fk" FOREIGN KEY ("refresh_token_hash") REFERENCES "public"."refresh_tokens"("hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authorization_codes" ADD CONSTRAINT "authorization_codes_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_alerts" ADD CONSTRAINT "link_alerts_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_alerts" ADD CONSTRAINT "link_alerts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_endpoints" ADD CONSTRAINT "published_endpoints_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_memberships_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +318,9 @@ CREATE INDEX "events_of_home_by_kind" ON "events" USING btree ("home_id","kind",
 CREATE INDEX "events_of_device" ON "events" USING btree ("device_id","at","id");--> statement-breakpoint
 CREATE INDEX "events_of_device_by_kind" ON "events" USING btree ("device_id","kind","at","id");--> statement-breakpoint
 CREATE INDEX "events_of_user" ON "events" USING btree ("user_id") WHERE "events"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX "access_tokens_refresh_token_hash_index" ON "access_tokens" USING btree ("refresh_token_hash");--> statement-breakpoint
+CREATE INDEX "link_alerts_event_id_index" ON "link_alerts" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_link_id_index" ON "refresh_tokens" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "memberships_home_id_index" ON "memberships" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "memberships_invited_by_index" ON "memberships" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "rooms_home_id_index" ON "rooms" USING btree ("home_id");--> statement-breakpoint

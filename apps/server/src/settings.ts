@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { checkLinkSettings, linkSettings } from './features/links/settings';
 
 function required(example: string) {
   return { error: `Set it, for example to ${example}` };
@@ -32,7 +33,8 @@ const settingsSchema = z.object({
   CORS_ORIGINS: list,
   TRUST_PROXY: list,
   RATE_LIMIT_FACTOR: z.coerce.number(required('2')).min(1).max(100_000).default(1),
-});
+  ...linkSettings,
+}).superRefine(checkLinkSettings);
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Throws one line that names every setting to mend. A blank setting counts as missing. */

@@ -10,6 +10,7 @@ import { addEvents } from './events/routes';
 import { addHealth } from './health/routes';
 import { addHomes } from './homes/routes';
 import { addHubs } from './hubs/routes';
+import { addLinks } from './links/routes';
 import { addMembers } from './members/routes';
 import { addRooms } from './rooms/routes';
 import { addScenes } from './scenes/routes';
@@ -26,6 +27,7 @@ export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
   addHealth,
   addHomes,
   addHubs,
+  addLinks,
   addMembers,
   addRooms,
   addScenes,

@@ -11,6 +11,10 @@ type JobOptions = {
   key?: string;
   /** Retries back off from 3 s to 6 h; the default of 25 spans four days. */
   maxAttempts?: number;
+  /** Jobs in the same queue run one at a time, across all processes. */
+  queue?: string;
+  /** Lower numbers run first; the default is 0. */
+  priority?: number;
 };
 
 export type Enqueue<Payload> = (tx: Queries, payload: Payload, options?: JobOptions) => Promise<void>;
@@ -32,8 +36,9 @@ export function createJobs(db: Database, log: Logger): Jobs {
         // The queue stores the message, and a mail server's or a query's can name a person.
         throw new Error('See the server\'s log');
       });
-      return async (tx, payload, { key = null, maxAttempts = 25 } = {}) => {
-        await tx.execute(sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${key}, max_attempts => ${maxAttempts})`);
+      return async (tx, payload, { key = null, maxAttempts = 25, queue = null, priority = 0 } = {}) => {
+        await tx.execute(sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
+          job_key => ${key}, max_attempts => ${maxAttempts}, queue_name => ${queue}, priority => ${priority})`);
       };
     },
     async start(repeat) {

@@ -15,6 +15,8 @@ export type Signals = {
   /** Its configuration, pairing or release has changed. */
   hubChanged: { hubId: string };
   hubConnected: { hubId: string; connectionId: string };
+  /** A service has been linked to this home. */
+  linked: { homeId: string };
   /** Raised in a process that has lost signals from another. */
   missed: null;
 };

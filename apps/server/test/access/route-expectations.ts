@@ -69,6 +69,9 @@ export const ROUTE_EXPECTATIONS = {
   'PATCH /rules/{id}': OWNERS,
   'DELETE /rules/{id}': OWNERS,
 
+  'GET /links': OWNERS,
+  'DELETE /links/{service}': OWNERS,
+
   'GET /events': MEMBERS,
   'GET /energy': MEMBERS,
   'GET /energy/summary': MEMBERS,

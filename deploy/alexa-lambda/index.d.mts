@@ -1,0 +1,1 @@
+export function forwardDirective(message: object, target: { serverUrl: string; region: string }): Promise<unknown>;
