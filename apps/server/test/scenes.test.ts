@@ -2,13 +2,16 @@ import { timerRoutes } from '@porchlight/contract/automations';
 import { deviceRoutes } from '@porchlight/contract/devices';
 import { LIMITS } from '@porchlight/contract/limits';
 import { sceneRoutes } from '@porchlight/contract/scenes';
+import { createSettableClock } from '@porchlight/dev/clock';
 import { setUpHome } from '@porchlight/dev/homes';
 import { expect, it } from 'vitest';
 import { setUpHomeWithReferences } from './support/home-with-references';
 import { getDevice } from './support/records';
 import { startSuiteStack } from './support/suite-stack';
 
-const stack = await startSuiteStack();
+const stack = await startSuiteStack({
+  clock: createSettableClock({ frozen: true }),
+});
 
 it('activates a scene immediately after it is edited', async () => {
   const { owner, devices, scene } = await setUpHomeWithReferences(stack);
@@ -34,14 +37,16 @@ it('activates a scene immediately after it is edited', async () => {
   });
 });
 
-it('lists the lights of a scene that failed, and sets the others', async () => {
-  const { owner, devices, scene } = await setUpHomeWithReferences(stack);
+it('lists only the lights of a scene that failed', async () => {
+  const { owner, hub, devices, scene } = await setUpHomeWithReferences(stack);
   devices.Lamp.virtual.setPower(false);
-  expect(await owner.command({ sceneId: scene.id })).toMatchObject({
+  const activation = owner.command({ sceneId: scene.id });
+  await expect.poll(() => devices.Spot.virtual.state).toMatchObject({ on: true, level: 60 });
+  await stack.setClock(hub.commands.at(-1).expiresAt);
+  expect(await activation).toMatchObject({
     status: 'failed',
     failedDeviceIds: [devices.Lamp.id],
   });
-  expect(devices.Spot.virtual.state).toMatchObject({ on: true, level: 60 });
 });
 
 it('refuses an outlet in a scene', async () => {

@@ -10,6 +10,9 @@ import { hubOffline } from '../hubs/status';
 import { planCommand } from './plan-command';
 import { commands } from './tables';
 
+// The hub's deadline precedes the server's by this much, so that a scene's outcome, which lists the lights that failed, arrives first.
+const OUTCOME_TRANSIT_MS = 500;
+
 const given = sql.placeholder;
 
 // Stores nothing for an offline hub. The values follow the table's columns.
@@ -28,7 +31,7 @@ type Sender = Origin & {
 
 /** The one way to a device, for the app and every linked service. The outcome follows as `command:update`. */
 export async function sendCommand(ctx: Context, sender: Sender, input: CommandInput): Promise<Command> {
-  const { homeId, source, within = TIMINGS.commandLife } = sender;
+  const { homeId, source, within = TIMINGS.commandLife - OUTCOME_TRANSIT_MS } = sender;
   const createdAt = isoNow(ctx);
   const expiresAt = isoNow(ctx, within);
   const { order, ...plan } = await planCommand({
