@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+
+const EDGE_CASES = [
+  null,
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  '\uD800',
+  '💡'.repeat(30),
+  'x'.repeat(5000),
+  '%',
+  '\\',
+  '\'; --',
+  '<b>',
+  'a\r\nBcc: b',
+  '__proto__',
+  'constructor',
+  'NaN',
+  'Infinity',
+  '1e400',
+  '-0',
+  '0,5',
+  -1,
+  0,
+  0.5,
+  2 ** 31,
+  2 ** 53,
+  1e308,
+  true,
+  [],
+  {},
+  [null],
+  [[]],
+  '0000-01-01T00:00:00Z',
+  '1000-01-01T00:00:00Z',
+  '2999-12-31T23:59:59.999999Z',
+  '9999-12-31T23:59:59Z',
+  '2027-02-30T00:00:00Z',
+  '24:00',
+  '00000000-0000-0000-0000-000000000000',
+];
+
+/** Edge cases, arbitrary JSON, and `knownValues`, such as ids that are valid for another kind of record. */
+export function createInvalidValueArbitrary(knownValues) {
+  return fc.oneof(
+    {
+      weight: 4,
+      arbitrary: fc.constantFrom(...EDGE_CASES),
+    },
+    {
+      weight: 2,
+      arbitrary: fc.constantFrom(...knownValues),
+    },
+    {
+      weight: 1,
+      arbitrary: fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
+    },
+  );
+}
