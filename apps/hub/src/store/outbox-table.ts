@@ -4,7 +4,7 @@ import type { Writer } from './writer';
 /** A week of one entry every three seconds, and about 60 MB. */
 export const OUTBOX_LIMIT = 200_000;
 /** What waits in memory while the disk is full. */
-const UNWRITTEN_LIMIT = 50_000;
+export const UNWRITTEN_LIMIT = 50_000;
 const KEPT_SHARE = 0.95;
 
 export type OutboxRow = {

@@ -192,20 +192,26 @@ class TestHome {
   }
 }
 
-/** Starts a claimed hub with one paired device for each of `kinds`. It is stopped when the test ends. */
-export async function startTestHome(kinds, { startTime = '2027-01-15T12:00Z', place = AMSTERDAM } = {}) {
+/** A home with one paired device for each of `kinds`. The caller starts its hub; everything stops when the test ends. */
+export async function createTestHome(kinds, { startTime = '2027-01-15T12:00Z', place = AMSTERDAM } = {}) {
   const clock = createSettableClock({ start: startTime, frozen: true });
   const home = new TestHome({
     clock,
     server: await startFakeServer(clock),
     config: buildConfig({ place }),
   });
-  home.devices = kinds.map(kind => home.house.add(kind, { network: 'joined' }));
+  home.devices = kinds.map((kind, index) => home.house.add(kind, { network: 'joined', ieee: `02${String(index + 1).padStart(14, '0')}` }));
   onTestFinished(async () => {
     await home.stopHub();
     home.house.close();
     await home.server.close();
   });
+  return home;
+}
+
+/** As `createTestHome`, with the hub started, connected and configured. */
+export async function startTestHome(kinds, options) {
+  const home = await createTestHome(kinds, options);
   await home.startHub();
   await home.updateConfig({});
   return home;
