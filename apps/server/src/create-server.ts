@@ -33,7 +33,7 @@ export async function createServer(given: Pick<Context, 'db' | 'mailer' | 'clock
     ...given,
     log,
     auth: createAuth(db, settings),
-    bus: createBus(io, db, log),
+    bus: await createBus(io, db, log),
     jobs,
     mailQueue: createMailQueue({
       ...given,

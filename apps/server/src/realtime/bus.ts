@@ -3,6 +3,7 @@ import type { Server } from 'socket.io';
 import type { Database } from '../database/connect';
 import type { Envelope } from './in-order';
 import type { Signals } from './signals';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { newId } from '../database/columns';
@@ -21,49 +22,77 @@ export type Bus = {
   close: () => Promise<void>;
 };
 
-// An empty envelope this often shows the other processes a loss that no later signal would.
-const PULSE_MS = 500;
+// A heartbeat is an empty envelope. Its `seq` reveals a lost envelope when no later signal would.
+const HEARTBEAT_INTERVAL_MS = 500;
+const STARTUP_HEARTBEAT_INTERVAL_MS = 10;
 
-/** Listeners here hear a signal at once. The other processes get each turn's signals in one notification. */
-export function createBus(io: Server, db: Database, log: Logger): Bus {
+/**
+ * Local listeners receive a signal at once. Other processes receive the signals of one event loop iteration in one
+ * notification. Resolves when this process receives notifications.
+ */
+export async function createBus(io: Server, db: Database, log: Logger): Promise<Bus> {
   const listeners = new Map<Name, Set<(signal: never) => unknown>>();
   const from = newId();
+  const outgoing: Signal[] = [];
   let seq = 0;
-  let outgoing: Signal[] = [];
+  let isListening = false;
 
   const pool = openPool({ connectionString: db.$client.options.connectionString, max: 3 });
-  // The adapter takes a new connection when its listening one ends, and never hands the old one back.
-  pool.on('connect', client => client.once('end', () => client.listenerCount('notification') > 0 && client.release(true)));
+  pool.on('connect', (client) => {
+    client.on('notification', () => isListening = true);
+    // The adapter acquires a new client when its LISTEN connection ends, and never releases the old one.
+    client.once('end', () => {
+      const hasAdapterListener = client.listenerCount('notification') > 1;
+      if (hasAdapterListener)
+        client.release(true);
+    });
+  });
   io.adapter(createAdapter(pool, {
     tableName: getTableName(socketAttachments),
   }));
 
-  async function raise([name, signal]: Signal): Promise<void> {
+  async function notifyListeners([name, signal]: Signal): Promise<void> {
     try {
       await Promise.all(Array.from(listeners.get(name) ?? [], listener => listener(signal as never)));
     }
     catch (err) {
-      log.error({ err, signal: name }, 'A signal was not handled');
+      log.error({ err, signal: name }, 'A signal listener failed');
     }
   }
 
-  function send(): void {
-    io.serverSideEmit('signals', { from, seq: ++seq, content: outgoing } satisfies Envelope<Signal[]>);
-    outgoing = [];
+  function sendEnvelope(content: Signal[]): void {
+    io.serverSideEmit('signals', { from, seq: ++seq, content } satisfies Envelope<Signal[]>);
   }
 
-  const incoming = inOrder<Signal[]>(signals => signals.forEach(raise), () => raise(['missed', null]));
+  /** With no known peer the notification is skipped, but `seq` still advances, so that an unknown peer detects the gap. */
+  async function flushOutgoing(): Promise<void> {
+    const signals = outgoing.splice(0);
+    if (await io.sockets.adapter.serverCount() > 1)
+      sendEnvelope(signals);
+    else
+      seq++;
+  }
+
+  async function waitUntilListening(): Promise<void> {
+    sendEnvelope([]);
+    await sleep(STARTUP_HEARTBEAT_INTERVAL_MS);
+    if (!isListening)
+      await waitUntilListening();
+  }
+
+  const incoming = inOrder<Signal[]>(signals => signals.forEach(notifyListeners), () => notifyListeners(['missed', null]));
   io.on('signals', incoming.receive);
-  const pulse = setInterval(() => {
-    send();
+  await waitUntilListening();
+  const heartbeatTimer = setInterval(() => {
+    sendEnvelope([]);
     incoming.skipGaps();
-  }, PULSE_MS);
+  }, HEARTBEAT_INTERVAL_MS);
 
   return {
     publish(name, signal) {
       if (outgoing.push([name, signal]) === 1)
-        setImmediate(send);
-      return raise([name, signal]);
+        setImmediate(flushOutgoing);
+      return notifyListeners([name, signal]);
     },
     on(name, listener) {
       const others = listeners.get(name) ?? new Set();
@@ -71,7 +100,7 @@ export function createBus(io: Server, db: Database, log: Logger): Bus {
       return () => others.delete(listener);
     },
     async close() {
-      clearInterval(pulse);
+      clearInterval(heartbeatTimer);
       await new Promise(setImmediate);
       await io.close();
       await pool.end();
