@@ -6,7 +6,9 @@ import { handleRequest, resetMockServer } from './mock-server';
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mock-bottom-sheet').mockBottomSheet);
+// Testing Library would add an icon's glyph to the accessible name of its button, although the icon is `aria-hidden`.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => Object.assign(() => null, { font: {} }));
 // MMKV uses its in-memory implementation under Jest, but still imports the native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('expo-network', () => ({
