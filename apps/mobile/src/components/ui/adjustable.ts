@@ -3,12 +3,12 @@ import type { ViewProps } from 'react-native';
 export type Adjustable = {
   label: string;
   value: number;
-  /** The value as it is read out, with its unit. */
+  /** The value as a screen reader announces it, with its unit. */
   valueText: string;
   min: number;
   max: number;
   step?: number;
-  /** For a screen reader's swipe, and the page keys. */
+  /** The step for PageUp, PageDown and a screen reader's increment and decrement actions. */
   largeStep?: number;
   disabled?: boolean;
   onChange: (value: number) => void;
@@ -18,9 +18,9 @@ export function clamp(value: number, { min, max }: { min: number; max: number })
   return Math.min(max, Math.max(min, value));
 }
 
-/** Lets a keyboard and a screen reader work a control that fingers drag. */
+/** View props that make a draggable control operable by keyboard and screen reader. */
 export function adjustableProps({ label, value, valueText, min, max, step = 1, largeStep = step * 10, disabled = false, onChange }: Adjustable): ViewProps {
-  const targets: Record<string, number | undefined> = {
+  const valueByInput: Record<string, number | undefined> = {
     ArrowRight: value + step,
     ArrowUp: value + step,
     ArrowLeft: value - step,
@@ -33,17 +33,19 @@ export function adjustableProps({ label, value, valueText, min, max, step = 1, l
     decrement: value - largeStep,
   };
 
-  function move(how: string): boolean {
-    const target = targets[how];
-    if (disabled || target === undefined)
+  /** `input` is a key or an accessibility action name. Returns whether it was handled. */
+  function handleInput(input: string): boolean {
+    const nextValue = valueByInput[input];
+    if (disabled || nextValue === undefined)
       return false;
-    onChange(clamp(target, { min, max }));
+    onChange(clamp(nextValue, { min, max }));
     return true;
   }
 
   return {
     'accessible': true,
-    'role': 'slider',
+    // React Native does not map role="slider" to iOS's adjustable trait, which VoiceOver needs to change the value.
+    'accessibilityRole': 'adjustable',
     'tabIndex': disabled
       ? -1
       : 0,
@@ -57,7 +59,7 @@ export function adjustableProps({ label, value, valueText, min, max, step = 1, l
       { name: 'increment' },
       { name: 'decrement' },
     ],
-    'onAccessibilityAction': event => move(event.nativeEvent.actionName),
-    'onKeyDown': event => move(event.nativeEvent.key) && event.preventDefault(),
+    'onAccessibilityAction': event => handleInput(event.nativeEvent.actionName),
+    'onKeyDown': event => handleInput(event.nativeEvent.key) && event.preventDefault(),
   };
 }

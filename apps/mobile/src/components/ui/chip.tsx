@@ -39,7 +39,7 @@ export function Chip({ label, selected = false, icon, trailingIcon, role = 'radi
 /** Scrolls sideways, out to the edges of the gutter that it sits in. */
 export function ChipRow({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
       <View role="group" aria-label={label} className="flex-row gap-2 px-4">{children}</View>
     </ScrollView>
   );

@@ -7,38 +7,44 @@ import { twMerge } from 'tailwind-merge';
 import { adjustableProps, clamp } from './adjustable';
 import { Text } from './text';
 
-const THUMB = 32;
-const TRACK = { height: 20, borderRadius: 10 };
+const THUMB_SIZE = 32;
+const TRACK_STYLE = { height: 20, borderRadius: 10 };
 
 type SliderProps = Adjustable & { colours: readonly [string, string, ...string[]]; thumbColour?: string };
 
-/** Holds no value of its own: the thumb is wherever `value` says, so a rollback moves it too. */
+/** A controlled component: the thumb position derives from `value`, so a rollback moves it too. */
 export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
   const { label, value, valueText, min, max, step = 1, disabled, onChange } = adjustable;
-  const [width, setWidth] = useState(0);
+  const [trackWidth, setTrackWidth] = useState(0);
+  const [isPressed, setIsPressed] = useState(false);
 
-  function follow({ x }: { x: number }) {
-    const share = (x - THUMB / 2) / (width - THUMB);
-    const next = clamp(Math.round((min + share * (max - min)) / step) * step, adjustable);
-    onChange(next);
+  function getValueAt(x: number): number {
+    const fraction = (x - THUMB_SIZE / 2) / (trackWidth - THUMB_SIZE);
+    return clamp(Math.round((min + fraction * (max - min)) / step) * step, { min, max });
   }
 
-  const drag = usePanGesture({
+  const pan = usePanGesture({
     enabled: !disabled,
     runOnJS: true,
-    onActivate: follow,
     activeOffsetX: [-4, 4],
     failOffsetY: [-14, 14],
-    onUpdate: follow,
+    onBegin: () => setIsPressed(true),
+    onActivate: ({ x }) => onChange(getValueAt(x)),
+    onUpdate: ({ x }) => {
+      const nextValue = getValueAt(x);
+      if (nextValue !== value)
+        onChange(nextValue);
+    },
+    onFinalize: () => setIsPressed(false),
   });
   const tap = useTapGesture({
     enabled: !disabled,
     runOnJS: true,
-    onActivate: follow,
     maxDistance: 10,
+    onActivate: ({ x }) => onChange(getValueAt(x)),
   });
-  const gesture = useCompetingGestures(drag, tap);
-  const position = (clamp(value, adjustable) - min) / (max - min || 1);
+  const gesture = useCompetingGestures(pan, tap);
+  const thumbFraction = (clamp(value, { min, max }) - min) / (max - min || 1);
 
   return (
     <View>
@@ -47,15 +53,15 @@ export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
         <Text variant="row" className="text-muted tabular-nums">{valueText}</Text>
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View {...adjustableProps(adjustable)} className={twMerge('h-11 justify-center rounded-full', disabled && 'opacity-40')} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-          <LinearGradient colors={colours} start={[0, 0]} end={[1, 0]} style={TRACK}>
+        <View {...adjustableProps(adjustable)} className={twMerge('h-11 justify-center rounded-full', disabled && 'opacity-40')} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
+          <LinearGradient colors={colours} start={[0, 0]} end={[1, 0]} style={TRACK_STYLE}>
             <View className="flex-1 rounded-full border border-wash" />
           </LinearGradient>
-          <View className="pointer-events-none absolute left-0" style={{ right: THUMB }}>
+          <View className="pointer-events-none absolute left-0" style={{ right: THUMB_SIZE }}>
             <View
-              className="rounded-full border-4 border-white bg-white shadow-thumb"
+              className={twMerge('rounded-full border-4 border-white bg-white shadow-thumb', isPressed && 'scale-115')}
               style={[
-                { width: THUMB, height: THUMB, left: `${position * 100}%` },
+                { width: THUMB_SIZE, height: THUMB_SIZE, left: `${thumbFraction * 100}%` },
                 thumbColour !== undefined && { backgroundColor: thumbColour },
               ]}
             />

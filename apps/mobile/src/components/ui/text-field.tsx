@@ -3,9 +3,9 @@ import type { Ref } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import type { IconName } from './icon';
 import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { IconButton } from './button';
 import { Icon } from './icon';
@@ -23,6 +23,11 @@ type TextFieldProps = TextInputProps & {
 };
 
 export function ErrorText({ message }: { message?: string | null }) {
+  // VoiceOver and TalkBack do not announce a view for its alert role.
+  useEffect(() => {
+    if (message)
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return Boolean(message) && <Text role="alert" variant="secondary" className="px-1 text-danger">{message}</Text>;
 }
 
@@ -34,7 +39,7 @@ export function TextField({ label, hideLabel, hint, error, icon, className, secu
   return (
     <View className={twMerge('gap-1.5', className)}>
       {!hideLabel && <Text aria-hidden variant="secondary" className="px-1 font-medium">{label}</Text>}
-      <View className={twMerge('flex-row items-center rounded-xl border-[1.5px] border-line bg-field', icon && 'pl-3', focused && 'border-outline', error && 'border-danger')}>
+      <View className={twMerge('flex-row items-center rounded-xl border-[1.5px] border-line bg-card dark:bg-field', icon && 'pl-3', focused && 'border-outline', error && 'border-danger')}>
         {icon && <Icon name={icon} size={20} colour="muted" />}
         <TextInput
           aria-label={label}

@@ -1,4 +1,4 @@
-import type { TextProps } from 'react-native';
+import type { ComponentProps } from 'react';
 import type { VariantProps } from 'tailwind-variants';
 import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants';
@@ -20,6 +20,6 @@ const text = tv({
   defaultVariants: { variant: 'body' },
 });
 
-export function Text({ variant, className, ...props }: TextProps & VariantProps<typeof text>) {
+export function Text({ variant, className, ...props }: ComponentProps<typeof NativeText> & VariantProps<typeof text>) {
   return <NativeText className={text({ variant, className })} {...props} />;
 }
