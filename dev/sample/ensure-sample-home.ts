@@ -7,10 +7,12 @@ import { startStack } from '../stack';
 import { createSampleHome } from './create-sample-home';
 import { startSampleHub } from './sample-hub';
 import { seedConfiguration } from './seed-configuration';
+import { seedHistory } from './seed-history';
 
 /** Run in this order, once, on a new sample home. */
 const SEED_STEPS: ((home: SampleHome) => Promise<void>)[] = [
   seedConfiguration,
+  seedHistory,
 ];
 
 /** Returns the home's ID. A home that was seeded before only gets a new hub. */

@@ -67,6 +67,36 @@ CREATE TABLE "verifications" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_options" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"email" boolean NOT NULL,
+	"hub_offline" boolean NOT NULL,
+	"silent_sensor" boolean NOT NULL,
+	"low_battery" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hub_outages" (
+	"home_id" uuid PRIMARY KEY NOT NULL,
+	"hub_id" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notify_prefs" (
+	"device_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"away_only" boolean DEFAULT true NOT NULL,
+	"last_alert_at" timestamp (3) with time zone,
+	CONSTRAINT "notify_prefs_device_id_membership_id_pk" PRIMARY KEY("device_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "rules" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"home_id" uuid NOT NULL,
@@ -281,6 +311,11 @@ CREATE TABLE "scenes" (
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_options" ADD CONSTRAINT "alert_options_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hub_outages" ADD CONSTRAINT "hub_outages_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notify_prefs" ADD CONSTRAINT "notify_prefs_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notify_prefs" ADD CONSTRAINT "notify_prefs_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timers" ADD CONSTRAINT "timers_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_home_id_homes_id_fk" FOREIGN KEY ("home_id") REFERENCES "public"."homes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -307,6 +342,7 @@ ALTER TABLE "scenes" ADD CONSTRAINT "scenes_home_id_homes_id_fk" FOREIGN KEY ("h
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "notify_prefs_membership_id_index" ON "notify_prefs" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "rules_home_id_index" ON "rules" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "timers_home_id_index" ON "timers" USING btree ("home_id");--> statement-breakpoint
 CREATE INDEX "commands_open" ON "commands" USING btree ("created_at") WHERE status in ('pending', 'sent');--> statement-breakpoint

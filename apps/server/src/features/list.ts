@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { addAccounts } from './accounts/routes';
+import { addAlerts } from './alerts/routes';
 import { addAppLinks } from './app-links/routes';
 import { addAutomations } from './automations/routes';
 import { addCommands } from './commands/routes';
@@ -18,6 +19,8 @@ import { addScenes } from './scenes/routes';
 /** Each adds its routes, jobs and observers. */
 export const FEATURES: ((api: Api, ctx: Context) => void)[] = [
   addAccounts,
+  // Its observer fills `change.alerted`, so it must precede the observers that read it.
+  addAlerts,
   addAppLinks,
   addAutomations,
   addCommands,

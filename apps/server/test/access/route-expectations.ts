@@ -75,4 +75,10 @@ export const ROUTE_EXPECTATIONS = {
   'GET /events': MEMBERS,
   'GET /energy': MEMBERS,
   'GET /energy/summary': MEMBERS,
+
+  'GET /alerts/settings': MEMBERS,
+  'PATCH /alerts/settings': MEMBERS,
+  'PATCH /devices/{id}/notify-pref': MEMBERS,
+  'POST /alerts/test': MEMBERS,
+  'POST /push-tokens': SIGNED_IN,
 };

@@ -1,20 +1,15 @@
 import type { Person } from '@porchlight/dev/people';
-import type { Stack } from '@porchlight/dev/stack';
 import { commandRoutes } from '@porchlight/contract/commands';
 import { eventRoutes } from '@porchlight/contract/events';
 import { DAY, HOUR, SECOND } from '@porchlight/contract/limits';
 import { sceneRoutes } from '@porchlight/contract/scenes';
 import { setUpHome } from '@porchlight/dev/homes';
-import { startStack } from '@porchlight/dev/stack';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { events } from '../../src/features/events/tables';
+import { startSuiteStack } from '../support/suite-stack';
 
-let stack: Stack;
-beforeAll(async () => {
-  stack = await startStack();
-});
-afterAll(() => stack.close());
+const stack = await startSuiteStack();
 
 /** Inserts one event for each age in milliseconds, and returns their ids. */
 async function insertEvents(homeId: string, ages: number[]) {

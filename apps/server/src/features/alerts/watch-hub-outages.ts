@@ -1,0 +1,82 @@
+// Records a hub that stays offline, and its return, as events. `raiseAlerts` then alerts the owners.
+import type { Context } from '../../context';
+import { HUB_OFFLINE_ALERT_DELAY } from '@porchlight/contract/alerts';
+import { MINUTE, SECOND } from '@porchlight/contract/limits';
+import { and, eq, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
+import { isoNow } from '../../context';
+import { addEvent } from '../events/store-events';
+import { changeHomes } from '../homes/home-change';
+import { homes } from '../homes/tables';
+import { hubs } from '../hubs/tables';
+import { hubOutages } from './tables';
+
+const CHECK_PERIOD = 5 * SECOND;
+const RECONNECT_GRACE_PERIOD = 2 * MINUTE;
+const BATCH_SIZE = 200;
+const HUB_EVENT = { kind: 'hub', source: 'sensor' } as const;
+
+// Every process runs both checks. Only the one whose insert or delete affects the row adds the event.
+function openOutages(ctx: Context): Promise<void> {
+  return changeHomes(ctx, async (tx, open) => {
+    const rows = await tx
+      .select({ home: homes, hubId: hubs.id, startedAt: hubs.lastSeen })
+      .from(homes)
+      .innerJoin(hubs, eq(hubs.id, homes.hubId))
+      .leftJoin(hubOutages, eq(hubOutages.homeId, homes.id))
+      .where(and(not(hubs.online), lte(hubs.lastSeen, isoNow(ctx, -HUB_OFFLINE_ALERT_DELAY)), isNull(hubOutages.homeId)))
+      .limit(BATCH_SIZE)
+      .for('no key update', { of: homes, skipLocked: true });
+    for (const { home, hubId, startedAt } of rows) {
+      const { rowCount } = await tx.insert(hubOutages).values({ homeId: home.id, hubId, startedAt }).onConflictDoNothing();
+      if (rowCount) {
+        addEvent(open(home), {
+          ...HUB_EVENT,
+          topic: 'offline',
+          summary: 'Hub went offline',
+          at: startedAt,
+        });
+      }
+    }
+  });
+}
+
+/** An outage ends when its hub is heard from, however briefly, or is removed from the home. */
+function closeOutages(ctx: Context): Promise<void> {
+  return changeHomes(ctx, async (tx, open) => {
+    const rows = await tx
+      .select({ home: homes, hubId: hubOutages.hubId, lastSeen: hubs.lastSeen })
+      .from(hubOutages)
+      .innerJoin(homes, eq(homes.id, hubOutages.homeId))
+      .leftJoin(hubs, eq(hubs.id, homes.hubId))
+      .where(or(sql`${homes.hubId} is distinct from ${hubOutages.hubId}`, ne(hubs.lastSeen, hubOutages.startedAt)))
+      .limit(BATCH_SIZE)
+      .for('no key update', { of: homes, skipLocked: true });
+    for (const { home, hubId, lastSeen } of rows) {
+      const { rowCount } = await tx.delete(hubOutages).where(eq(hubOutages.homeId, home.id));
+      if (rowCount && lastSeen && home.hubId === hubId) {
+        addEvent(open(home), {
+          ...HUB_EVENT,
+          topic: 'online',
+          summary: 'Hub is back online',
+          at: lastSeen,
+        });
+      }
+    }
+  });
+}
+
+export function watchHubOutages(ctx: Context): void {
+  // After a server or database outage every hub looks long offline, so hubs first get time to reconnect.
+  let healthySince = ctx.clock.now();
+  ctx.repeat(CHECK_PERIOD, async () => {
+    try {
+      await closeOutages(ctx);
+      if (Math.abs(ctx.clock.now() - healthySince) >= RECONNECT_GRACE_PERIOD)
+        await openOutages(ctx);
+    }
+    catch (error) {
+      healthySince = ctx.clock.now();
+      throw error;
+    }
+  });
+}
