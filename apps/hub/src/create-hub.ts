@@ -83,7 +83,7 @@ export function createHub(options: HubOptions): Hub {
   runRemotes(context, actions, sender);
   runNaturalLighting(context, sender);
   supplyMotionClears(context);
-  trackEnergy(context);
+  trackEnergy(context, availability);
 
   events.emit('config', configs.get('current')?.config ?? null);
   time.start();

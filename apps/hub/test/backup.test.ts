@@ -86,6 +86,18 @@ describe('a restored hub', () => {
     expect(device.state.on).toBe(true);
   });
 
+  it('continues the energy total of the current hour', async () => {
+    const { home, device, backupFile, replaceHubFromBackup } = await startWithBackupPaths(['outlet']);
+    await home.setDeviceState(device, { meterKwh: 10 });
+    await home.setDeviceState(device, { meterKwh: 10.5 });
+    home.store.flush();
+    backUp(home.dataDir, backupFile);
+    await replaceHubFromBackup();
+    await home.setDeviceState(device, { meterKwh: 10.5 });
+    await home.setDeviceState(device, { meterKwh: 10.6 });
+    expect(home.getEntries('energy').at(-1).kwh).toBe(0.6);
+  });
+
   it('reports a sleeping sensor online before its next check-in', async () => {
     const { home, device, backupFile, replaceHubFromBackup } = await startWithBackupPaths(['contact']);
     backUp(home.dataDir, backupFile);

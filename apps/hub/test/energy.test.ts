@@ -153,6 +153,13 @@ describe('usage of an outlet with no meter', () => {
     expect(getHourlyKwh(home)).toEqual({ [toIso('2027-01-15T14:00Z')]: 0.1 });
   });
 
+  it('stops at the first failed ping after it is unplugged', async () => {
+    const home = await startWithLoad('doubleSocket', 600);
+    home.devices[0].setPower(false);
+    await home.advanceClock(40 * MINUTE);
+    expect(getTotalKwh(home)).toBe(0.1);
+  });
+
   it('under an untrusted clock is assigned to its hour once the time is known', async () => {
     const home = await startWithLoad('doubleSocket', 2000);
     home.systemClockError = -home.clock.now();

@@ -1,5 +1,5 @@
-import { MINUTE, TIMINGS } from '@porchlight/contract/limits';
-import { describe, expect, it } from 'vitest';
+import { MINUTE, SECOND, TIMINGS } from '@porchlight/contract/limits';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { blockWrites } from './support/block-writes';
 import { AMSTERDAM, buildRule, buildTimer } from './support/config';
 import { startTestHome } from './support/test-home';
@@ -24,6 +24,22 @@ describe('the connection', () => {
     home.radio.setPlugged(false);
     await home.flushMessages();
     expect(home.server.heartbeats.at(-1).radioReady).toBe(false);
+  });
+
+  it('is closed when the server does not answer for 20 s', async () => {
+    const home = await startTestHome([]);
+    await home.disconnectHub();
+    home.server.faults.withholdWelcome = true;
+    vi.useFakeTimers({
+      toFake: ['setTimeout', 'clearTimeout'],
+      shouldClearNativeTimers: true,
+    });
+    onTestFinished(() => vi.useRealTimers());
+    await new Promise(resolve => home.hub.socket.once('connect', resolve).connect());
+    await vi.advanceTimersByTimeAsync(20 * SECOND);
+    expect(home.logMessages).toEqual([
+      expect.stringContaining('forced close'),
+    ]);
   });
 
   it('is retried after the server closes it and rejects a handshake', async () => {

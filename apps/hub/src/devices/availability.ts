@@ -15,6 +15,7 @@ export function watchAvailability(context: HubContext) {
   // Frames are many, so they are noted here and stored once a minute.
   const heardAt = new Map(stored);
   const pingedAt = new Map<string, number>();
+  const failedPings = new Set<string>();
   let vouchedAt = 0;
 
   function setOnline(ieee: string, value: boolean): void {
@@ -34,6 +35,7 @@ export function watchAvailability(context: HubContext) {
     if (!devices.nodes.has(ieee))
       return;
     heardAt.set(ieee, time.now());
+    failedPings.delete(ieee);
     setOnline(ieee, true);
   }
 
@@ -45,8 +47,9 @@ export function watchAvailability(context: HubContext) {
     if (status.stopped)
       return;
     if (answered)
-      heard(ieee);
-    else if (silenceOf(ieee) >= TIMINGS.deviceSilence)
+      return heard(ieee);
+    failedPings.add(ieee);
+    if (silenceOf(ieee) >= TIMINGS.deviceSilence)
       setOnline(ieee, false);
   }
 
@@ -92,10 +95,15 @@ export function watchAvailability(context: HubContext) {
   events.on('linked', vouchIfDue);
   // The hub heard nothing while it was down, which is no fault of the devices.
   events.on('dated', shift => heardAt.forEach((at, ieee) => heardAt.set(ieee, at + shift)));
-  events.on('forgotten', ({ address: { ieee } }) => [heardAt, pingedAt, stored].forEach(times => times.delete(ieee)));
+  events.on('forgotten', ({ address: { ieee } }) => {
+    for (const collection of [heardAt, pingedAt, failedPings, stored])
+      collection.delete(ieee);
+  });
 
   return {
     heard,
+    /** True from a failed ping until the node's next frame, so well before the node counts as offline. */
+    hasFailedPing: (ieee: string): boolean => failedPings.has(ieee),
     left: (ieee: string): void => setOnline(ieee, false),
   };
 }

@@ -1,5 +1,6 @@
 // Usage is the rise of a device's meter, or its watts over time where it has no meter.
 import type { HubContext } from '../context';
+import type { Availability } from '../devices/availability';
 import type { Device } from '../devices/registry';
 import type { Meter, Usage } from './meter';
 import { DAY, MINUTE } from '@porchlight/contract/limits';
@@ -12,7 +13,7 @@ const LONGEST_QUIET = 65 * MINUTE;
 /** `undated` is what was used while the hub did not know the time. */
 type Draw = { watts: number; since: number; undated?: Usage };
 
-export function trackEnergy(context: HubContext): void {
+export function trackEnergy(context: HubContext, availability: Availability): void {
   const { store, events, time } = context;
   const book = createLedger(context);
   const meters = store.collection<Meter>('meters');
@@ -36,6 +37,9 @@ export function trackEnergy(context: HubContext): void {
     const { since: from, undated } = draw;
     draw.since = to;
     if (meters.has(device.key) || to <= from || to - from > DAY)
+      return;
+    // An outlet that is pulled from the wall cannot report 0 W.
+    if (availability.hasFailedPing(device.address.ieee))
       return;
     const kwh = Math.max(0, draw.watts) * (to - from) / 3.6e9;
     if (time.trusted())

@@ -15,6 +15,7 @@ const RESTORED_KINDS = [
   'config',
   'timers',
   'naturalEnded',
+  'hours',
 ];
 
 type RadioFile = { name: string; content: string };
