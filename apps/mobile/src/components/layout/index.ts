@@ -1,3 +1,3 @@
 export { Grid, TwoPane } from './grid';
 export { Screen, ScreenBody, ScreenFooter } from './screen';
-export { GRID_GAP, useColumns, useContentFrame, useContentPadding } from './use-content-frame';
+export { GRID_GAP, useColumns, useContentFrame, useContentPadding, useIsTwoPane } from './use-content-frame';

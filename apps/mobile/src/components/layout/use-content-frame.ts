@@ -5,6 +5,7 @@ import { TAB_BAR_HEIGHT, useIsTab, useTabBarBottom } from './tab-bar-space';
 const GUTTER = 16;
 const END_GAP = 24;
 const MAX_WIDTHS = { form: 600, wide: 1120 };
+const TWO_PANE_MIN_WIDTH = 680;
 export const GRID_GAP = 12;
 
 export type ContentWidth = keyof typeof MAX_WIDTHS;
@@ -35,4 +36,8 @@ export function useColumns(): number {
     ? 136
     : 172) * textScale;
   return Math.max(1, Math.floor((width + GRID_GAP) / (narrowest + GRID_GAP)));
+}
+
+export function useIsTwoPane(): boolean {
+  return useContentFrame('wide').width >= TWO_PANE_MIN_WIDTH;
 }
