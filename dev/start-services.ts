@@ -41,6 +41,8 @@ function createServerEnv(options: DevOptions, serverUrl: string): NodeJS.Process
     PUBLIC_URL: serverUrl,
     AUTH_SECRET: loadAuthSecret(join(dataDirectory, 'auth-secret')),
     CORS_ORIGINS: appOrigins.join(),
+    // With `--lan`, mailed links keep the default scheme and open the app on the phone.
+    APP_URL: options.lan ? undefined : appOrigins[0],
     ...process.env,
     HOST: bindAddress,
     PORT: String(serverPort),

@@ -8,11 +8,13 @@ import { createSampleHome } from './create-sample-home';
 import { startSampleHub } from './sample-hub';
 import { seedConfiguration } from './seed-configuration';
 import { seedHistory } from './seed-history';
+import { seedMembers } from './seed-members';
 
 /** Run in this order, once, on a new sample home. */
 const SEED_STEPS: ((home: SampleHome) => Promise<void>)[] = [
   seedConfiguration,
   seedHistory,
+  seedMembers,
 ];
 
 /** Returns the home's ID. A home that was seeded before only gets a new hub. */

@@ -1,7 +1,8 @@
 import type { Kind } from '../house/models';
 
 export const OWNER_LOGIN = { role: 'Owner', email: 'owner@example.com', password: 'porchlight' };
-export const SAMPLE_LOGINS = [OWNER_LOGIN];
+export const MEMBER_LOGIN = { role: 'Member', email: 'member@example.com', password: 'porchlight' };
+export const SAMPLE_LOGINS = [OWNER_LOGIN, MEMBER_LOGIN];
 
 export const HOME_SETTINGS = {
   name: 'Sample home',

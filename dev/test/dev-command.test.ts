@@ -131,6 +131,15 @@ describe('with a valid configuration', () => {
         expect(records).not.toHaveLength(0);
     });
 
+    it('prints a member login for the sample home', async () => {
+      const member = await devCommand.signInAs('Member');
+
+      expect(await member.snapshot()).toMatchObject({
+        role: 'member',
+        home: { name: 'Sample home' },
+      });
+    });
+
     it('prints the ID of a connected, unclaimed hub', async () => {
       const [hubId] = devCommand.getPrintedValue('Hub ID').split(' ');
 

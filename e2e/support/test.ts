@@ -66,7 +66,7 @@ export const test = base.extend<Fixtures, WorkerFixtures & { appUrl: string }>({
   workerStack: [
     async ({ appUrl }, use) => {
       const stack = await startStack({
-        env: { CORS_ORIGINS: new URL(appUrl).origin },
+        env: { CORS_ORIGINS: new URL(appUrl).origin, APP_URL: appUrl },
       });
       await use(stack);
       await stack.close();
