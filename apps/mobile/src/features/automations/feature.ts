@@ -1,4 +1,7 @@
 import type { Feature } from '@/navigation/feature';
+import { AutomationsScreen } from './automations-screen';
+import { RuleEditorScreen } from './rule-editor-screen';
+import { TimerEditorScreen } from './timer-editor-screen';
 
 export type AutomationsParams = {
   TimerEditor: { timerId?: string } | undefined;
@@ -6,5 +9,9 @@ export type AutomationsParams = {
 };
 
 export const automationsFeature: Feature<AutomationsParams> = {
-  screens: {},
+  tab: AutomationsScreen,
+  screens: {
+    TimerEditor: { component: TimerEditorScreen, access: 'owner', path: 'timer/:timerId?' },
+    RuleEditor: { component: RuleEditorScreen, access: 'owner', path: 'rule/:ruleId?' },
+  },
 };
