@@ -25,6 +25,7 @@ export type HouseAir = Air & {
   /** Throws unless the device has joined. */
   node: (ieee: string) => ZigbeeNode;
   rejoin: (ieee: string) => void;
+  announceLeave: (ieee: string) => void;
   close: () => void;
 };
 
@@ -89,6 +90,7 @@ export function createAir({ house, latencyMs = 0, deadNodes = 'silent' }: AirOpt
     reach,
     node: members.need,
     rejoin: members.rejoin,
+    announceLeave: members.announceLeave,
     addressOf: ieee => members.all().find(node => node.ieee === ieee)?.address,
     tune(stick) {
       antenna = stick;

@@ -37,6 +37,8 @@ export type Coordinator = {
   sleep: (ieee: string) => void;
   /** The device joins again under a new short address, keeping its bindings. */
   rejoin: (ieee: string) => void;
+  /** Sends a leave indication for the device, which keeps its network key and can `rejoin`. */
+  announceLeave: (ieee: string) => void;
   /** The device asks whether there is new firmware for it. */
   askForFirmware: (ieee: string) => void;
   close: () => Promise<void>;
@@ -86,6 +88,7 @@ export async function startCoordinator({ port = 0, memoryFile, slots = 16, ...ai
     setSequence: (ieee, sequence) => air.node(ieee).setSequence(sequence),
     sleep: ieee => air.node(ieee).sleep.doze(),
     rejoin: air.rejoin,
+    announceLeave: air.announceLeave,
     askForFirmware(ieee) {
       const { device, say } = air.node(ieee);
       say(device.endpoint, [

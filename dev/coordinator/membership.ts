@@ -22,6 +22,7 @@ type Membership = {
   need: (ieee: string) => ZigbeeNode;
   admitWaiting: () => void;
   rejoin: (ieee: string) => void;
+  announceLeave: (ieee: string) => void;
   close: () => void;
 };
 
@@ -124,6 +125,7 @@ export function createMembership({ devices, events, clock }: House, memory: Memo
     at: address => find(addresses.get(address)),
     admitWaiting: () => devices.forEach(admit),
     rejoin: ieee => join(need(ieee).device, need(ieee).memory),
+    announceLeave: ieee => uplink.tell(need(ieee), 'left'),
     close: () => void events.off('pairing', admit).off('reset', depart).off('power', onPower).off('change', onChange).off('press', onPress),
   };
 }

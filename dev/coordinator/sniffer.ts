@@ -15,6 +15,8 @@ export type WatchedFrame = {
   command: string;
   sequence: number;
   payload: unknown;
+  /** The sender asked for a ZCL default response as acknowledgement. */
+  wantsDefaultResponse: boolean;
 };
 
 export type Sniffer = {
@@ -35,7 +37,7 @@ export function createSniffer(): Sniffer {
       const at = performance.now();
       // Watchers run once the stick has written, so that they add nothing to a measured time.
       queueMicrotask(() => {
-        const { cluster, command, sequence, payload } = decode(message);
+        const { cluster, command, sequence, payload, wantsDefaultResponse } = decode(message);
         watchers.forEach(watcher => watcher({
           at,
           direction,
@@ -46,6 +48,7 @@ export function createSniffer(): Sniffer {
           command,
           sequence,
           payload,
+          wantsDefaultResponse,
         }));
       });
     },

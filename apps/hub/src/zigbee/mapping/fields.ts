@@ -35,20 +35,30 @@ export function findMeasure(exposes: Expose[], unit: string, names: string[]): F
   return findField(exposes.filter(expose => expose instanceof Numeric && (expose.unit ?? unit) === unit), ...names);
 }
 
-/** `whenOn` is what the flag's own "on" means to us: a contact is "on" while it is closed. */
-export function findFlag(exposes: Expose[], name: string, whenOn = true): Choice<boolean> | undefined {
-  const flag = exposes.filter(expose => expose instanceof Binary).find(expose => expose.name === name);
+export function findFlag(exposes: Expose[], ...names: string[]): Choice<boolean> | undefined {
+  const flag = exposes.filter(expose => expose instanceof Binary).find(({ name }) => names.includes(name));
   return flag && {
     ...fieldOf(flag),
     words: new Map([
-      [flag.value_on, whenOn],
-      [flag.value_off, !whenOn],
+      [flag.value_on, true],
+      [flag.value_off, false],
     ]),
   };
 }
 
+/** The converters publish `contact: true` for a closed contact. Definitions disagree on `value_on`, so it is not used. */
+export function findContactOpen(exposes: Expose[]): Choice<boolean> | undefined {
+  const contact = findFlag(exposes, 'contact', 'contact_alarm_1');
+  return contact && {
+    ...contact,
+    words: new Map([
+      ...contact.words.keys(),
+    ].map(value => [value, value === false || value === 'OFF'])),
+  };
+}
+
 export function findMotion(exposes: Expose[]): Choice<boolean> | undefined {
-  const flag = findFlag(exposes, 'presence') ?? findFlag(exposes, 'occupancy');
+  const flag = findFlag(exposes, 'presence') ?? findFlag(exposes, 'occupancy', 'occupancy_alarm_1', 'occupancy_or');
   // Some radars tell what kind of presence they see, and have no flag.
   const kinds = exposes
     .filter(expose => expose instanceof Enum)

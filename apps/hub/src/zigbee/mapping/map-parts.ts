@@ -4,7 +4,8 @@ import type { Definition, Expose } from 'zigbee-herdsman-converters';
 import type { Part } from './part';
 import type { Range } from './units';
 import { Numeric } from 'zigbee-herdsman-converters';
-import { findField, findFlag, findMeasure, findMotion, findPowerOn } from './fields';
+import { findContactOpen, findField, findFlag, findMeasure, findMotion, findPowerOn } from './fields';
+import { getZoneSensorType } from './ias-zone';
 import { clamp, kelvinFromMired } from './units';
 
 type Found = { type: DeviceType; endpoint: Models.Endpoint; fields: Part['fields'] };
@@ -17,6 +18,8 @@ const ALARMS = [
   'carbon_monoxide',
   'water_leak',
 ];
+/** Matches the descriptions of locks that expose actions but no `lock`. */
+const LOCK_DESCRIPTION = /\bdoor lock\b/i;
 /** These expose the same bare switch as a plug, and "everything on" must not reach them. */
 const NO_OUTLET = /\b(?:[vw]alves?|irrigation|watering|water timer|siren)\b/i;
 const USUAL_MIREDS = { min: 153, max: 500 };
@@ -76,9 +79,15 @@ function findLoads(exposes: Expose[], types: string[], findEndpoint: FindEndpoin
   return loads;
 }
 
-function findSensors(exposes: Expose[], findEndpoint: FindEndpoint): Found[] {
-  const contactOpen = findFlag(exposes, 'contact', false);
-  const motion = findMotion(exposes);
+function findSensors(exposes: Expose[], findEndpoint: FindEndpoint, device: Models.Device): Found[] {
+  const zoneAlarm = findFlag(exposes, 'alarm_1');
+  const zoneSensorType = zoneAlarm && getZoneSensorType(device);
+  const contactOpen = findContactOpen(exposes) ?? (zoneSensorType === 'contact'
+    ? zoneAlarm
+    : undefined);
+  const motion = findMotion(exposes) ?? (zoneSensorType === 'motion'
+    ? zoneAlarm
+    : undefined);
   const endpoint = findEndpoint(undefined);
   const sensors: Found[] = [];
   if (endpoint && contactOpen) {
@@ -145,7 +154,7 @@ export function mapParts(definition: Definition, device: Models.Device): Part[] 
   const exposes = Array.isArray(definition.exposes)
     ? definition.exposes
     : definition.exposes(device, {});
-  if (exposes.some(({ type }) => OTHER_KINDS.includes(type)))
+  if (exposes.some(({ type }) => OTHER_KINDS.includes(type)) || LOCK_DESCRIPTION.test(definition.description))
     return [];
 
   const ids = definition.endpoint?.(device) ?? {};
@@ -162,7 +171,7 @@ export function mapParts(definition: Definition, device: Models.Device): Part[] 
     ...findLoads(exposes, switchesOutlets
       ? ['light', 'switch']
       : ['light'], findEndpoint),
-    ...findSensors(exposes, findEndpoint),
+    ...findSensors(exposes, findEndpoint, device),
   ];
   if (found.length === 0 && !exposes.some(({ type }) => type === 'switch' || type === 'fan'))
     found.push(...findRemote(exposes, findEndpoint));

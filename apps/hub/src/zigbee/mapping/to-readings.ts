@@ -2,7 +2,7 @@ import type { Reading } from '@porchlight/contract/reports';
 import type { Change } from '../../radio';
 import type { Field, Part } from './part';
 import type { Color } from './units';
-import { clamp, colorFromXy, kelvinFromMired, levelFromRaw, looksLike, miredFromKelvin, wholeColor } from './units';
+import { clamp, colorFromXy, findMiredForXy, kelvinFromMired, levelFromRaw, looksLike, miredFromKelvin, wholeColor } from './units';
 
 /** Values under the converters' property names. */
 export type Values = Record<string, unknown>;
@@ -57,14 +57,28 @@ export function leavesModeOpen({ fields: { color, white } }: Part, values: Value
   return given.some(([mode, value]) => value !== undefined && mode !== state[modeProperty(color)]);
 }
 
+/** The stored mode is reliable only for a bulb whose mode can be read back. */
+function getColorMode(color: Field, values: Values, state: Values): unknown {
+  return (color.readable ? state : values)[modeProperty(color)];
+}
+
+/** Returns the white that `values` report, in mired: a colour temperature, or the xy point of one. */
+function getReportedMired({ fields: { color, white } }: Part, values: Values, { state, asked }: Context): number | undefined {
+  const mode = color && getColorMode(color, values, state);
+  if (!color || (mode ?? 'color_temp') === 'color_temp')
+    return numberIn(values, white);
+  const { x, y } = (state[color.property] ?? {}) as Values;
+  if (white && mode === 'xy' && color.property in values && !asked?.color && finite(x) && finite(y))
+    return findMiredForXy(x, y, asked?.ctKelvin && miredFromKelvin(asked.ctKelvin, white.mireds));
+}
+
 /** A bulb's rounding of what we asked for reads as what we asked for, so that no control moves under a finger. */
 function lookReadings(part: Part, values: Values, { state, asked }: Context): Reading[] {
   const { color, white } = part.fields;
   if (leavesModeOpen(part, values, state))
     return [];
-  const mired = numberIn(values, white);
-  const mode = color && (color.readable ? state : values)[modeProperty(color)];
-  if (white && mired && (mode ?? 'color_temp') === 'color_temp') {
+  const mired = getReportedMired(part, values, { state, asked });
+  if (white && mired) {
     const kelvin = asked?.ctKelvin && part.traits.ctRange && miredFromKelvin(asked.ctKelvin, white.mireds) === mired
       ? clamp(asked.ctKelvin, part.traits.ctRange)
       : kelvinFromMired(mired);
@@ -72,6 +86,7 @@ function lookReadings(part: Part, values: Values, { state, asked }: Context): Re
       { attr: 'ctKelvin', value: kelvin },
     ];
   }
+  const mode = color && getColorMode(color, values, state);
   const shown = color && color.property in values && !(white && mode === 'color_temp') && colorIn(state, color);
   if (!shown)
     return [];

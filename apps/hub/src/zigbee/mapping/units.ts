@@ -6,6 +6,10 @@ export type Color = { hue: number; sat: number };
 
 const RAW_PER_PERCENT = 2.54;
 const MIRED_KELVIN = 1_000_000;
+/** The converters round x and y to four decimal places. */
+const XY_TOLERANCE = 0.0001;
+/** 154 to 455 mired, which is 6500 to 2200 K. */
+const WHITE_MIREDS = Array.from({ length: 302 }, (_, index) => 154 + index);
 
 export function clamp(value: number, { min, max }: Range): number {
   return Math.min(max, Math.max(min, value));
@@ -42,6 +46,18 @@ export function wholeColor(hue: number, sat: number): Color {
 export function colorFromXy(x: number, y: number): Color {
   const { hue, saturation } = new ColorXY(x, y).toHSV();
   return wholeColor(hue, saturation);
+}
+
+/**
+ * Returns the white whose xy point is (x, y), if any. The converters send a white to an RGB-only bulb as that point.
+ * Adjacent values can share a point, in which case `preferredMired` wins.
+ */
+export function findMiredForXy(x: number, y: number, preferredMired?: number): number | undefined {
+  const matches = WHITE_MIREDS.filter((mired) => {
+    const point = ColorXY.fromMireds(mired);
+    return Math.hypot(point.x - x, point.y - y) < XY_TOLERANCE;
+  });
+  return matches.find(mired => mired === preferredMired) ?? matches[0];
 }
 
 /** As near on the wheel as a bulb gets when it rounds a colour and pulls it into its own gamut. */

@@ -1,7 +1,7 @@
 import type { AdapterTypes } from 'zigbee-herdsman';
 import { Buffer } from 'node:buffer';
 import { randomBytes, randomInt } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 type Keys = AdapterTypes.NetworkOptions;
@@ -64,13 +64,13 @@ function keysOf(backup: Backup): Keys {
   };
 }
 
-/** Puts the folder into a state from which herdsman can start without losing a device, or throws. */
-export function prepareFiles(folder: string): NetworkFiles {
-  const keysPath = join(folder, KEYS);
-  const databasePath = join(folder, DEVICES);
-  const databaseBackupPath = join(folder, KEPT_DEVICES);
-  const backupPath = join(folder, BACKUP);
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
+/** Puts the directory into a state from which herdsman can start without losing a device, or throws. */
+export function prepareFiles(directory: string): NetworkFiles {
+  const keysPath = join(directory, KEYS);
+  const databasePath = join(directory, DEVICES);
+  const databaseBackupPath = join(directory, KEPT_DEVICES);
+  const backupPath = join(directory, BACKUP);
+  mkdirSync(directory, { recursive: true, mode: 0o700 });
   if (existsSync(databaseBackupPath))
     renameSync(databaseBackupPath, databasePath);
 
@@ -78,7 +78,7 @@ export function prepareFiles(folder: string): NetworkFiles {
   let network = readJson<Keys>(keysPath);
   if (!network) {
     if (!backup && existsSync(databasePath) && /"type":"(?:Router|EndDevice|GreenPower)"/.test(readFileSync(databasePath, 'utf8')))
-      throw new Error(`${folder} lists devices but has lost their network's keys. Restore a backup, or reset the hub and pair them again`);
+      throw new Error(`${directory} lists devices but has lost their network's keys. Restore a backup, or reset the hub and pair them again`);
     network = backup
       ? keysOf(backup)
       : randomKeys();
@@ -93,9 +93,12 @@ export function prepareFiles(folder: string): NetworkFiles {
 }
 
 /** The devices go first and the keys last, so that a power cut never leaves devices without their network. */
-export function deleteFiles(folder: string): void {
-  for (const name of [KEPT_DEVICES, DEVICES, BACKUP, KEYS]) {
-    rmSync(join(folder, `${name}.damaged`), { force: true });
-    rmSync(join(folder, name), { force: true });
+export function deleteFiles(directory: string): void {
+  if (!existsSync(directory))
+    return;
+  for (const prefix of [KEPT_DEVICES, DEVICES, BACKUP, KEYS]) {
+    // The prefix also matches our `.damaged` copies and the `.tmp` files of herdsman's failed writes.
+    for (const name of readdirSync(directory).filter(name => name.startsWith(prefix)))
+      rmSync(join(directory, name));
   }
 }

@@ -7,7 +7,9 @@ import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@porchlight/contract/limits';
 import { findByDevice } from 'zigbee-herdsman-converters';
 import { ieeeOf } from '../mapping/describe-node';
-import { createNode } from '../nodes/node';
+import { findZoneEndpoint } from '../mapping/ias-zone';
+import { createNode, remap } from '../nodes/node';
+import { unlessRefused } from '../sending/failures';
 import { runHooks } from './hooks';
 import { createPublisher } from './incoming';
 
@@ -17,12 +19,20 @@ export type Membership = {
   /** Follows devices as they join and leave. */
   watch: () => void;
   remove: (ieee: string) => void;
+  /** Sends a leave request to every removed or unsupported device that is still on the network. */
+  evictUnwanted: () => void;
+};
+
+type JoinPolicy = {
+  isPairing: () => boolean;
+  /** Addresses of paired devices that left by themselves. Some firmware leaves and then rejoins with its stored key. */
+  departedAddresses: Set<string>;
 };
 
 /** A backup reads the stick's whole memory, so devices that join together share one. */
 const BACKUP_DELAY = 5 * SECOND;
 
-export function createMembership(session: Session, upkeep: Upkeep, isPairing: () => boolean): Membership {
+export function createMembership(session: Session, upkeep: Upkeep, { isPairing, departedAddresses }: JoinPolicy): Membership {
   const { controller, nodes, traffic, lifetime, listener, log } = session;
   const publish = createPublisher(session, upkeep.readBacks);
   const admitting = new Map<Models.Device, symbol>();
@@ -54,7 +64,7 @@ export function createMembership(session: Session, upkeep: Upkeep, isPairing: ()
     if (evicting.has(device))
       return;
     evicting.add(device);
-    traffic.whenIdle(device, async () => device.meta.unwanted && device.removeFromNetwork())
+    traffic.runLast(device, async () => device.meta.unwanted && device.removeFromNetwork())
       .catch(err => log.info({
         err,
         ieee: ieeeOf(device),
@@ -82,7 +92,13 @@ export function createMembership(session: Session, upkeep: Upkeep, isPairing: ()
     admitting.set(device, turn);
     delete device.meta.unwanted;
     delete device.meta.setUp;
+    departedAddresses.delete(device.ieeeAddr);
     const node = await define(device);
+    if (node.parts.length === 0 || node.definition.generated) {
+      await findZoneEndpoint(device)?.read('ssIasZone', ['zoneType'], { sendPolicy: 'immediate' }).catch(unlessRefused);
+      remap(node);
+      device.save();
+    }
     const { ieee, product } = node.description;
     if (isOvertaken())
       return;
@@ -173,19 +189,30 @@ export function createMembership(session: Session, upkeep: Upkeep, isPairing: ()
           evict(device);
       });
       controller.on('deviceLeave', (device) => {
-        if (drop(ieeeOf(device)))
-          listener.left(ieeeOf(device));
+        if (!drop(ieeeOf(device)))
+          return;
+        departedAddresses.add(device.ieeeAddr);
+        listener.left(ieeeOf(device));
       });
     },
 
     remove(ieee) {
       const device = controller.getDeviceByIeeeAddr(`0x${ieee}`);
       drop(ieee);
+      departedAddresses.delete(`0x${ieee}`);
       if (!device || device.type === 'Coordinator')
         return;
       admitting.delete(device);
       markUnwanted(device);
       evict(device);
+    },
+
+    evictUnwanted() {
+      if (!isPairing()) {
+        [
+          ...controller.getDevicesIterator(({ meta }) => Boolean(meta.unwanted)),
+        ].forEach(evict);
+      }
     },
   };
 }

@@ -1,7 +1,8 @@
-import type { Cancel, Clock } from '@porchlight/domain/clock';
+import type { Clock } from '@porchlight/domain/clock';
 import type { Events } from 'zigbee-herdsman';
 import type { Log } from '../../log';
 import type { Radio, RadioListener } from '../../radio';
+import type { JoinWindow } from './join-window';
 import type { Session } from './session';
 import type { StickOptions } from './stick';
 import { SECOND } from '@porchlight/contract/limits';
@@ -12,6 +13,7 @@ import { createTraffic } from '../sending/traffic';
 import { createConfigurer } from './configurer';
 import { runHooks } from './hooks';
 import { listenToNodes } from './incoming';
+import { createJoinWindow } from './join-window';
 import { createLifetime } from './lifetime';
 import { createMembership } from './membership';
 import { startReadBacks } from './read-backs';
@@ -32,11 +34,12 @@ const CATCH_UP_DELAY = 2 * SECOND;
 
 export async function openNetwork(options: NetworkOptions, listener: RadioListener, onLost: () => void): Promise<Network> {
   const { clock, log } = options;
-  let cancelPairing: Cancel | undefined;
-  const isPairing = (): boolean => cancelPairing !== undefined;
+  let joinWindow: JoinWindow | undefined;
+  const isPairing = (): boolean => joinWindow?.isOpen() ?? false;
+  const departedAddresses = new Set<string>();
 
   collectLibraryLogs(log);
-  const stick = await startStick(options, isPairing);
+  const stick = await startStick(options, ieeeAddr => isPairing() || departedAddresses.has(ieeeAddr));
   const { controller, slotCount } = stick;
   const early: Events.MessagePayload[] = [];
   const keep = (message: Events.MessagePayload): void => void early.push(message);
@@ -62,7 +65,8 @@ export async function openNetwork(options: NetworkOptions, listener: RadioListen
     readBacks: startReadBacks(session),
     ensureConfigured: createConfigurer(session),
   };
-  const membership = createMembership(session, upkeep, isPairing);
+  const membership = createMembership(session, upkeep, { isPairing, departedAddresses });
+  joinWindow = createJoinWindow(session, membership.evictUnwanted);
   await membership.load();
 
   return {
@@ -73,15 +77,12 @@ export async function openNetwork(options: NetworkOptions, listener: RadioListen
       controller.off('message', keep);
       listenToNodes(session, upkeep, early.splice(0));
       membership.watch();
-      lifetime.after(CATCH_UP_DELAY, () => session.nodes.forEach(upkeep.readBacks.everything));
+      lifetime.after(CATCH_UP_DELAY, () => {
+        session.nodes.forEach(upkeep.readBacks.everything);
+        membership.evictUnwanted();
+      });
     },
-    async permitJoin(seconds) {
-      cancelPairing?.();
-      cancelPairing = seconds > 0
-        ? lifetime.after(seconds * SECOND, () => cancelPairing = undefined)
-        : undefined;
-      await lifetime.bound(controller.permitJoin(seconds));
-    },
+    permitJoin: joinWindow.permitJoin,
     send: (address, change, terms) => send(session, { address, change, ...terms }),
     ping: ieee => ping(session, ieee),
     remove: membership.remove,

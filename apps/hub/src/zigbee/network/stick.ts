@@ -42,13 +42,13 @@ export async function stopStick(controller: Controller): Promise<void> {
   }
 }
 
-export async function startStick({ port, adapter, dataDir }: StickOptions, isPairing: () => boolean): Promise<Stick> {
+export async function startStick({ port, adapter, dataDir }: StickOptions, mayJoin: (ieeeAddr: string) => boolean): Promise<Stick> {
   const files = prepareFiles(dataDir);
   const controller: Controller = new Controller({
     ...files,
     transport: { path: port, adapter },
     adapter: { disableLED: false },
-    acceptJoiningDeviceHandler: async ieeeAddr => isPairing() || Boolean(controller.getDeviceByIeeeAddr(ieeeAddr)),
+    acceptJoiningDeviceHandler: async ieeeAddr => mayJoin(ieeeAddr) || Boolean(controller.getDeviceByIeeeAddr(ieeeAddr)),
   });
   try {
     if (await controller.start() === 'reset' && existsSync(files.databaseBackupPath)) {

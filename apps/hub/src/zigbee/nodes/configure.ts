@@ -1,6 +1,7 @@
 import type { Models } from 'zigbee-herdsman';
 import type { Part } from '../mapping/part';
 import type { Node } from './node';
+import { findZoneEndpoint } from '../mapping/ias-zone';
 import { unlessRefused } from '../sending/failures';
 
 type Report = readonly ['genOnOff', 'onOff']
@@ -76,4 +77,7 @@ export async function configure(node: Node, device: Models.Device, coordinator: 
   await configured;
   node.device.meta.setUp = setUpOf(node, coordinator);
   node.device.save();
+  // A contact sensor notifies only on change, and is awake to be read only now.
+  if (node.parts.some(part => part.fields.contactOpen))
+    await findZoneEndpoint(device)?.read('ssIasZone', ['zoneStatus'], { sendPolicy: 'immediate', disableRecovery: true }).catch(() => {});
 }

@@ -14,7 +14,7 @@ type Step = { field: Field; value: unknown };
 
 const IDENTIFY_SECONDS = 3;
 /** Some converters cannot dim a lamp without its present look, and some leave out "on" unless they believe it off. */
-const UNTIL_KNOWN = {
+const DEFAULT_LIGHT_STATE = {
   state: 'OFF',
   brightness: 254,
   color: { hue: 0, saturation: 0 },
@@ -63,20 +63,27 @@ function endpointOf({ device, part }: Target): Models.Endpoint {
   return endpoint;
 }
 
-function metaOf({ node, part, device }: Target, field: Field, message: Values): Tz.Meta {
-  const { on, level } = part.fields;
+/** Converters read a light's state under the plain key or under the endpoint's property, so both are filled. */
+function buildConverterState({ state }: Node, { fields: { on, level } }: Part): Values {
+  const converterState: Values = {
+    ...DEFAULT_LIGHT_STATE,
+    ...state,
+  };
+  if (on)
+    converterState.state = converterState[on.property] = state[on.property] ?? DEFAULT_LIGHT_STATE.state;
+  if (level)
+    converterState.brightness = converterState[level.property] = state[level.property] ?? DEFAULT_LIGHT_STATE.brightness;
+  return converterState;
+}
+
+function buildMeta({ node, part, device }: Target, field: Field, message: Values): Tz.Meta {
   return {
     message,
     device,
     mapped: node.definition,
     options: CONVERTER_OPTIONS,
     endpoint_name: field.endpointName,
-    state: {
-      color: UNTIL_KNOWN.color,
-      ...node.state,
-      state: (on && node.state[on.property]) ?? UNTIL_KNOWN.state,
-      brightness: (level && node.state[level.property]) ?? UNTIL_KNOWN.brightness,
-    },
+    state: buildConverterState(node, part),
     publish: node.publish,
     deviceExposesChanged: () => remap(node),
   };
@@ -102,7 +109,7 @@ export async function sendChange(target: Target, change: Change): Promise<void> 
     // Its report can overtake its answer.
     if (change.color ?? change.ctKelvin)
       node.asked.set(part.endpoint, change);
-    const result = await converter.convertSet(endpoint, field.key, value, metaOf(target, field, message));
+    const result = await converter.convertSet(endpoint, field.key, value, buildMeta(target, field, message));
     const taken: Values = { [field.key]: value, ...result?.state };
     shared.filter(other => other.field.key in taken).forEach(other => done.add(other.field));
     const suffix = field.endpointName
@@ -121,5 +128,5 @@ export async function sendChange(target: Target, change: Change): Promise<void> 
 
 /** The answer arrives like any other frame. */
 export async function requestField(target: Target, field: Field): Promise<void> {
-  await converterOf(target.node, field)?.convertGet?.(endpointOf(target), field.key, metaOf(target, field, {}));
+  await converterOf(target.node, field)?.convertGet?.(endpointOf(target), field.key, buildMeta(target, field, {}));
 }

@@ -16,8 +16,8 @@ type Terms = {
 export type Traffic = {
   /** The device, with every request to it sent on these terms. */
   pace: (device: Models.Device, terms: Terms) => Models.Device;
-  /** For a request that may take long and matters to nobody who is waiting. */
-  whenIdle: (device: Models.Device, request: () => Promise<void>) => Promise<void>;
+  /** Runs `request` at the lowest priority, that of a background request to an unresponsive device. */
+  runLast: (device: Models.Device, request: () => Promise<void>) => Promise<void>;
   /** Its last request went unanswered, and it has not been heard since. */
   doubts: (device: Models.Device) => boolean;
   /** Answers whether the device was doubted until now. */
@@ -88,9 +88,12 @@ export function createTraffic({ slotCount, clock, onUnanswered, onStickSilent }:
 
   return {
     pace: (device, terms) => pacedDevice(device, paceOf(device, terms)),
-    whenIdle: (device, request) => slots.run({ ieee: device.ieeeAddr, background: true }, async () => closed
-      ? undefined
-      : request()),
+    runLast(device, request) {
+      doubted.add(device.ieeeAddr);
+      return slots.run({ ieee: device.ieeeAddr, background: true }, async () => closed
+        ? undefined
+        : request());
+    },
     doubts: device => doubted.has(device.ieeeAddr),
     trust: device => doubted.delete(device.ieeeAddr),
     close() {
