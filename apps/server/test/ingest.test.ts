@@ -101,3 +101,11 @@ it('stores live watts as state without an event', async () => {
   await expect.poll(async () => (await getDevice(owner, plug.id)).state.watts).toBe(42.5);
   expect(await listDeviceEvents(stack, plug.id)).toEqual([]);
 });
+
+it('keeps homes apart when their hubs report on the same addresses at once', async () => {
+  const homes = await Promise.all(Array.from({ length: 8 }, () => setUpClientHome(stack.url, ['light'])));
+  const lamps = homes.map(home => home.devices[0]);
+  await Promise.all(homes.map(({ hub }, index) => hub.sendEntries(lamps.map(lamp => createReportEntry(lamp, { attr: 'level', value: index + 1 })))));
+  const storedLamps = await Promise.all(homes.map(({ owner, devices }) => getDevice(owner, devices[0].id)));
+  expect(storedLamps.map(lamp => lamp.state.level)).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
+});

@@ -1,4 +1,5 @@
 import type { AppMessage } from '@porchlight/contract/app-socket';
+import type { Queries } from '../../database/connect';
 import type { HomeChange } from '../homes/home-change';
 import { sql } from 'drizzle-orm';
 import { newId } from '../../database/columns';
@@ -39,10 +40,10 @@ export function addEvent(change: HomeChange, draft: EventDraft): NewEvent {
   return event;
 }
 
-export async function storeEvents(change: HomeChange): Promise<void> {
-  if (change.events.length > 0) {
-    await upsertEvents(change.tx).execute({
-      rows: JSON.stringify(change.events),
+export async function storeEvents(tx: Queries, newEvents: NewEvent[]): Promise<void> {
+  if (newEvents.length > 0) {
+    await upsertEvents(tx).execute({
+      rows: JSON.stringify(newEvents),
     });
   }
 }

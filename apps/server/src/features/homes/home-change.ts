@@ -42,11 +42,13 @@ function beginChange(ctx: Context, tx: Queries, home: HomeRow): HomeChange {
   };
 }
 
-async function conclude(ctx: Context, change: HomeChange): Promise<void> {
-  await Promise.all([
-    ...change.writes.map(write => write()),
-    storeEvents(change),
-  ]);
+/** Rejects only when every promise has settled, so that none sends a statement after the rollback. */
+async function waitForAll(promises: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
+
+async function finalizeChange(ctx: Context, change: HomeChange): Promise<void> {
   change.messages.push(...eventMessages(change));
   if (change.setupChanged) {
     change.messages.unshift([
@@ -75,8 +77,12 @@ export async function changeHomes<Result>(ctx: Context, work: (tx: Queries, open
       changes.push(change);
       return change;
     });
-    for (const change of changes)
-      await conclude(ctx, change);
+    const writes = changes.flatMap(change => change.writes).map(write => write());
+    await waitForAll([
+      ...writes,
+      storeEvents(tx, changes.flatMap(change => change.events)),
+    ]);
+    await waitForAll(changes.map(change => finalizeChange(ctx, change)));
     return result;
   });
   for (const change of changes)

@@ -10,6 +10,7 @@ import pLimit from 'p-limit';
 import { isoNow } from '../../context';
 import { localRateLimit } from '../../http/rate-limit';
 import { watchCommands } from '../commands/watch-commands';
+import { createIngester } from '../ingest/ingest';
 import { openConnection } from './connection';
 import { hangUp } from './hub-socket';
 import { watchPresence } from './presence';
@@ -20,6 +21,7 @@ import { announceStatus, noteStatus, underConnection } from './status';
 export function acceptHubs(io: Server, ctx: Context): { close: () => Promise<void> } {
   const connections = new Map<string, HubConnection>();
   const register = createRegistrar(ctx);
+  const ingester = createIngester(ctx);
   const noteSent = watchCommands(ctx);
   const messages = localRateLimit(ctx, { points: 5000, period: 10 * SECOND });
   // When every hub dials at once, most of the database's connections stay free for people.
@@ -36,7 +38,7 @@ export function acceptHubs(io: Server, ctx: Context): { close: () => Promise<voi
       return;
     }
     ctx.bus.publish('hubConnected', { hubId: hub.id, connectionId: hub.connectionId });
-    const connection = openConnection(ctx, socket, hub);
+    const connection = openConnection(ctx, socket, { hub, ingester });
     connections.set(hub.id, connection);
     socket.onAny(() => {
       connection.heardAt = ctx.clock.now();

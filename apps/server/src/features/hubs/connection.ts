@@ -1,5 +1,6 @@
 import type { Heartbeat, LiveReport } from '@porchlight/contract/hub-socket';
 import type { Context } from '../../context';
+import type { Ingester } from '../ingest/ingest';
 import type { Downlink } from './downlink';
 import type { HubSocket } from './hub-socket';
 import type { LocatedRow } from './status';
@@ -9,7 +10,6 @@ import { pairingNewsSchema } from '@porchlight/contract/hubs';
 import { addressKey } from '@porchlight/contract/values';
 import pLimit from 'p-limit';
 import { isoNow } from '../../context';
-import { ingestBatch, ingestLive, ingestPairingNews } from '../ingest/ingest';
 import { createDownlink } from './downlink';
 import { hangUp } from './hub-socket';
 import { noteStatus, underConnection } from './status';
@@ -32,7 +32,7 @@ function answer(reply: unknown, message: object): void {
 }
 
 /** A hub's messages are stored one at a time, so that no hub can hold more than one database connection with them. */
-export function openConnection(ctx: Context, socket: HubSocket, hub: LocatedRow): HubConnection {
+export function openConnection(ctx: Context, socket: HubSocket, { hub, ingester }: { hub: LocatedRow; ingester: Ingester }): HubConnection {
   const { id: hubId, connectionId } = hub;
   const inTurn = pLimit(1);
   const live = new Map<string, LiveReport>();
@@ -75,7 +75,7 @@ export function openConnection(ctx: Context, socket: HubSocket, hub: LocatedRow)
     const { data } = batchSchema.safeParse(message);
     store(async () => {
       if (data && socket.connected)
-        await ingestBatch(ctx, hubId, data);
+        await ingester.ingestBatch(hubId, data);
       answer(reply, {
         stored: Boolean(data),
       });
@@ -91,7 +91,7 @@ export function openConnection(ctx: Context, socket: HubSocket, hub: LocatedRow)
           ...live.values(),
         ];
         live.clear();
-        return ingestLive(ctx, hubId, reports);
+        return ingester.ingestLive(hubId, reports);
       });
     }
   });
@@ -99,7 +99,7 @@ export function openConnection(ctx: Context, socket: HubSocket, hub: LocatedRow)
   socket.on('pairing:news', (message) => {
     const { data } = pairingNewsSchema.safeParse(message);
     if (data)
-      store(() => ingestPairingNews(ctx, hubId, data));
+      store(() => ingester.ingestPairingNews(hubId, data));
   });
 
   return connection;

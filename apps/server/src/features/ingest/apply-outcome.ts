@@ -16,7 +16,7 @@ const settle = prepared(db => db
 export function applyOutcome(intake: Intake, outcome: EntryOf<'outcome'>): void {
   const { change } = intake;
   const command = intake.commands.get(outcome.cmdId);
-  if (command?.homeId !== change.home.id || command.status === 'done')
+  if (!command || command.status === 'done')
     return;
   intake.commands.delete(command.id);
 
