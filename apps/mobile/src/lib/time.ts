@@ -1,8 +1,9 @@
+import { MINUTE } from '@porchlight/contract/limits';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 import { useEffect, useState } from 'react';
-import { useHomeCache } from '@/stores/home-store';
+import { useHomeCache, useSnapshot } from '@/stores/home-store';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -43,4 +44,14 @@ export function formatInZone(instant: string | number, timeZone: string, pattern
   wallClocks.set(timeZone, clock);
   const [month = 0, day, year = 0, hour = 0, minute, second] = clock.format(new Date(instant)).split(/\D+/).map(Number);
   return dayjs.utc(Date.UTC(year, month - 1, day, hour % 24, minute, second)).format(pattern);
+}
+
+/** Formats `instant` in the home's time zone: the time alone if it is today, and otherwise the date and time. */
+export function useTimestampText(instant: string | number | null | undefined): string | undefined {
+  const timeZone = useSnapshot(snapshot => snapshot.home?.timeZone) ?? phoneTimeZone();
+  const now = useServerNow(MINUTE);
+  if (instant === null || instant === undefined)
+    return undefined;
+  const isToday = formatInZone(instant, timeZone, 'YYYY-MM-DD') === formatInZone(now, timeZone, 'YYYY-MM-DD');
+  return formatInZone(instant, timeZone, isToday ? 'HH:mm' : 'D MMM, HH:mm');
 }

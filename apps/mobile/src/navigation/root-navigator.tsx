@@ -64,6 +64,8 @@ export function RootNavigator() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{
         headerShown: false,
+        // From iOS 26 the back swipe covers the whole screen by default, and would compete with the sliders.
+        fullScreenGestureEnabled: false,
         animation: still ? 'none' : 'default',
       }}
     >

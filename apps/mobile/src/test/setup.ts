@@ -11,6 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mock-bottom-sheet'
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => Object.assign(() => null, { font: {} }));
 // MMKV uses its in-memory implementation under Jest, but still imports the native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-haptics');
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({

@@ -44,5 +44,16 @@ export function useClaimForm() {
   const hint = existingHome
     ? t('sameHomeHint', { name: existingHome.name })
     : t(home ? 'newHomeHint' : 'hint');
-  return { ...form, hint, hasHome: home !== null };
+  const hintByErrorCode: Record<string, string> = {
+    already_claimed: t('errorHints.alreadyClaimed'),
+    not_found: t('errorHints.notFound'),
+  };
+  return {
+    ...form,
+    hint,
+    errorHint: hintByErrorCode[claim.error?.code ?? ''],
+    hasHome: home !== null,
+  };
 }
+
+export type ClaimForm = ReturnType<typeof useClaimForm>;

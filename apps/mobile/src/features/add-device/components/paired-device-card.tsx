@@ -35,7 +35,7 @@ export function JoinedDeviceCard({ device, oldDevice }: { device: Device; oldDev
   const room = useSnapshot(snapshot => snapshot.rooms.find(({ id }) => id === device.roomId));
   const detail = [
     t(`types.${device.type}`),
-    room?.name ?? device.vendor,
+    room?.name,
   ].filter(Boolean).join(' · ');
   return (
     <ResultCard picture={<DevicePicture type={device.type} state={device.state} size={PICTURE_SIZE} />} title={device.name} detail={detail}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 import { Button, EmptyState, Text } from '@/components/ui';
 import { usePairing } from '../use-pairing';
 import { Radar } from './radar';
@@ -14,7 +15,7 @@ export function PairingStatus({ hint, hasDevices }: { hint: string; hasDevices: 
     return <EmptyState icon="alert-outline" tone="danger" title={t('failed')} hint={error.message}>{retryButton}</EmptyState>;
   if (remainingSeconds > 0) {
     return (
-      <View className="items-center gap-5 pt-2">
+      <View className={twMerge('items-center justify-center gap-5 pt-2', !hasDevices && 'grow pb-12')}>
         <Radar remainingSeconds={remainingSeconds} size={hasDevices ? 190 : 280} />
         <View className="max-w-sm gap-1.5 px-2">
           <Text role="heading" aria-level={2} variant="headline" className="text-center">{t('searching.title')}</Text>

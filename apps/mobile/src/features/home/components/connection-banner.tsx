@@ -1,26 +1,15 @@
-import { MINUTE } from '@porchlight/contract/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
-import { formatInZone, phoneTimeZone, useServerNow } from '@/lib/time';
+import { useTimestampText } from '@/lib/time';
 import { useConnection } from '@/stores/connection-store';
 import { useHomeCache, useIsOwner, useSnapshot } from '@/stores/home-store';
 
 type BannerProps = { className?: string };
 
-/** In the home's time, and with its date unless that is today. */
-function useMoment(instant: string | number | null | undefined): string | undefined {
-  const zone = useSnapshot(snapshot => snapshot.home?.timeZone) ?? phoneTimeZone();
-  const now = useServerNow(MINUTE);
-  if (instant === null || instant === undefined)
-    return undefined;
-  const today = formatInZone(instant, zone, 'YYYY-MM-DD') === formatInZone(now, zone, 'YYYY-MM-DD');
-  return formatInZone(instant, zone, today ? 'HH:mm' : 'D MMM, HH:mm');
-}
-
 function CachedNotice({ cause, className }: BannerProps & { cause: 'phoneOffline' | 'serverUnreachable' }) {
   const { t } = useTranslation('home');
-  const time = useMoment(useHomeCache(cache => cache.snapshot.home && cache.currentAt));
+  const time = useTimestampText(useHomeCache(cache => cache.snapshot.home && cache.currentAt));
   return (
     <Notice
       className={className}
@@ -35,7 +24,7 @@ function CachedNotice({ cause, className }: BannerProps & { cause: 'phoneOffline
 
 function HubOfflineNotice({ className }: BannerProps) {
   const { t } = useTranslation('home');
-  const time = useMoment(useSnapshot(snapshot => snapshot.hub?.lastSeen));
+  const time = useTimestampText(useSnapshot(snapshot => snapshot.hub?.lastSeen));
   return <Notice className={className} icon="router-wireless-off" title={t('banner.hubOffline')} detail={t('banner.hubOfflineHint', { time })} />;
 }
 

@@ -57,7 +57,7 @@ export function RoomSheet({ room, onClose }: { room?: Room; onClose: () => void 
       )}
     >
       <form.Field name="name">
-        {field => <FormTextField field={field} {...getInputProps('name')} label={t('name')} enterKeyHint="done" onSubmitEditing={submit} />}
+        {field => <FormTextField field={field} {...getInputProps('name')} label={t('name')} autoFocus={!room} enterKeyHint="done" onSubmitEditing={submit} />}
       </form.Field>
     </Sheet>
   );
