@@ -1,9 +1,8 @@
 import type { Service } from '@porchlight/contract/links';
 import type { SQL } from 'drizzle-orm';
 import type { Queries } from '../../database/connect';
-import { and, eq, inArray, isNull, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne } from 'drizzle-orm';
 import { memberships } from '../members/tables';
-import { isActiveLink } from './active-links';
 import { authorizationCodes, linkAlerts, links, publishedEndpoints, refreshTokens } from './tables';
 
 export type RevokedLink = { id: string; service: Service };
@@ -32,9 +31,14 @@ export async function revokeHomeLinks(tx: Queries, homeId: string, service: Serv
   return revokeMatchingLinks(tx, and(eq(links.service, service), inArray(links.membershipId, membershipIds)));
 }
 
-/** Cleans up after owners who left, were removed or deleted their account. `isActiveLink` already rejects their tokens. */
-export async function revokeOrphanedLinks(tx: Queries): Promise<RevokedLink[]> {
-  const revoked = await revokeMatchingLinks(tx, notExists(tx.select().from(memberships).where(isActiveLink)));
-  await tx.delete(links).where(and(isNull(links.membershipId), eq(links.status, 'revoked')));
-  return revoked;
+/** `isActiveLink` already rejects these links' tokens. Revoking keeps them from working again after a promotion. */
+export function revokeDemotedOwnersLinks(tx: Queries, homeId: string): Promise<RevokedLink[]> {
+  const membershipIds = tx.select({ id: memberships.id }).from(memberships).where(and(eq(memberships.homeId, homeId), ne(memberships.role, 'owner')));
+  return revokeMatchingLinks(tx, inArray(links.membershipId, membershipIds));
+}
+
+/** Cleans up after owners who left, were removed or deleted their account. Returns the links that were still active then. */
+export async function deleteOrphanedLinks(tx: Queries): Promise<RevokedLink[]> {
+  const deleted = await tx.delete(links).where(isNull(links.membershipId)).returning();
+  return deleted.filter(link => link.status === 'linked');
 }

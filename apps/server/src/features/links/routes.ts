@@ -12,8 +12,9 @@ import { addAlexa } from './alexa/routes';
 import { addGoogle } from './google/routes';
 import { addIfttt } from './ifttt/routes';
 import { addOAuth } from './oauth/routes';
+import { createLinkIndex } from './reporting/link-index';
 import { observeChanges } from './reporting/observe-changes';
-import { revokeHomeLinks, revokeOrphanedLinks } from './revoke-links';
+import { deleteOrphanedLinks, revokeDemotedOwnersLinks, revokeHomeLinks } from './revoke-links';
 import { readServiceConfigs } from './service-config';
 import { links } from './tables';
 
@@ -25,8 +26,9 @@ export function addLinks({ serve, http }: Api, ctx: Context): void {
     google: configs.google && addGoogle(http, ctx, configs.google),
     ifttt: configs.ifttt && addIfttt(http, ctx, configs.ifttt),
   };
+  const index = createLinkIndex(ctx);
   addOAuth(http, ctx, configs);
-  observeChanges(ctx, reporters);
+  observeChanges(ctx, index, reporters);
 
   async function listServices(homeId: string): Promise<ServiceStatus[]> {
     // Each owner has their own link. An active one stands for the home, and otherwise the latest.
@@ -48,20 +50,26 @@ export function addLinks({ serve, http }: Api, ctx: Context): void {
     }));
   }
 
+  async function reportUnlinks(tx: Queries, revokedLinks: RevokedLink[]): Promise<void> {
+    for (const link of revokedLinks)
+      await reporters[link.service]?.reportUnlink?.(tx, link.id);
+  }
+
   function revokeAndReport(revoke: (tx: Queries) => Promise<RevokedLink[]>): Promise<void> {
-    return transaction(ctx.db, async (tx) => {
-      for (const link of await revoke(tx))
-        await reporters[link.service]?.reportUnlink?.(tx, link.id);
-    });
+    return transaction(ctx.db, async tx => reportUnlinks(tx, await revoke(tx)));
   }
 
   serve(linkRoutes.list, async ({ caller }) => ({ services: await listServices(caller.homeId) }));
   serve(linkRoutes.unlink, ({ caller, params }) => revokeAndReport(tx => revokeHomeLinks(tx, caller.homeId, params.service)));
 
+  ctx.observers.push(async ({ tx, home, setupChanged }) => {
+    if (setupChanged && index.mayHaveLinks(home.id))
+      await reportUnlinks(tx, await revokeDemotedOwnersLinks(tx, home.id));
+  });
   ctx.bus.on('accessEnded', async (signal) => {
     if (!('sessionId' in signal))
-      await revokeAndReport(revokeOrphanedLinks);
+      await revokeAndReport(deleteOrphanedLinks);
   });
   // Covers a process that exits between deleting a membership and publishing the signal.
-  ctx.repeat(10 * MINUTE, () => revokeAndReport(revokeOrphanedLinks));
+  ctx.repeat(10 * MINUTE, () => revokeAndReport(deleteOrphanedLinks));
 }

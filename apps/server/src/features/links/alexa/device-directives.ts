@@ -3,19 +3,10 @@ import type { ExposedDevice } from '../exposed-home';
 import type { Directive } from './messages';
 import * as z from 'zod';
 import { ControlError } from '../control-error';
-import { assertInRange, toColorSetting, toColorTemperatureSetting, toLevelSetting } from '../light-settings';
+import { toColorSetting, toColorTemperatureSetting, toLevelSetting, toRelativeLevelSetting } from '../light-settings';
 import { AlexaError } from './errors';
 
 const KELVIN_STEP = 500;
-
-/** A light that is off counts as 0, as in Amazon's test plans: +25 turns it on at 25, and -25 leaves it off. */
-function adjustBrightness({ state }: ExposedDevice, delta: number): Setting {
-  assertInRange('brightnessDelta', delta, [-100, 100]);
-  const brightness = state.on
-    ? state.level ?? 100
-    : 0;
-  return toLevelSetting(Math.min(100, Math.max(0, brightness + delta)));
-}
 
 function adjustColorTemperature({ name, capabilities, state }: ExposedDevice, delta: number): Setting {
   if (!capabilities.includes('ct'))
@@ -34,7 +25,7 @@ export function toSetting({ header, payload }: Directive, device: ExposedDevice)
     case 'Alexa.BrightnessController.SetBrightness':
       return toLevelSetting(z.number().parse(payload?.brightness));
     case 'Alexa.BrightnessController.AdjustBrightness':
-      return adjustBrightness(device, z.number().parse(payload?.brightnessDelta));
+      return toRelativeLevelSetting(device, z.number().parse(payload?.brightnessDelta));
     case 'Alexa.ColorController.SetColor':
       return toColorSetting(z.object({
         hue: z.number(),

@@ -2,12 +2,13 @@ import type { Setting } from '@porchlight/contract/commands';
 import type { Context } from '../../../context';
 import type { ActiveLink } from '../active-links';
 import type { ControlErrorReason } from '../control-error';
+import type { ExposedDevice } from '../exposed-home';
 import type { CommandGroups, Execution } from './requests';
 import * as z from 'zod';
 import { ControlError } from '../control-error';
 import { createController } from '../controller';
 import { getDevice, readExposedHome } from '../exposed-home';
-import { toColorSetting, toColorTemperatureSetting, toLevelSetting } from '../light-settings';
+import { toColorSetting, toColorTemperatureSetting, toLevelSetting, toRelativeLevelSetting } from '../light-settings';
 import { getTraitStates } from './devices';
 
 const ERROR_CODE_BY_REASON: Record<ControlErrorReason, string> = {
@@ -31,7 +32,19 @@ const colorSchema = z.union([
   }),
 ]);
 
-function toSetting({ command, params }: Execution): Setting {
+/** Google's weights run from -5 to 5, for phrases such as "a little brighter". */
+const PERCENT_PER_WEIGHT = 10;
+
+const brightnessDeltaSchema = z.union([
+  z.object({
+    brightnessRelativePercent: z.number(),
+  }).transform(params => params.brightnessRelativePercent),
+  z.object({
+    brightnessRelativeWeight: z.number(),
+  }).transform(params => params.brightnessRelativeWeight * PERCENT_PER_WEIGHT),
+]);
+
+function toSetting({ command, params }: Execution, device: ExposedDevice): Setting {
   switch (command) {
     case 'action.devices.commands.OnOff':
       return {
@@ -40,6 +53,8 @@ function toSetting({ command, params }: Execution): Setting {
       };
     case 'action.devices.commands.BrightnessAbsolute':
       return toLevelSetting(z.number().parse(params.brightness));
+    case 'action.devices.commands.BrightnessRelative':
+      return toRelativeLevelSetting(device, brightnessDeltaSchema.parse(params));
     case 'action.devices.commands.ColorAbsolute': {
       const color = colorSchema.parse(params.color);
       return 'temperature' in color
@@ -67,8 +82,10 @@ export async function executeCommands(ctx: Context, link: ActiveLink, groups: Co
 
   function runExecution(targetId: string, execution: Execution): Promise<string> {
     const scene = home.scenes.find(({ id }) => id === targetId);
-    if (!scene)
-      return controller.setDevice(getDevice(home, targetId), toSetting(execution));
+    if (!scene) {
+      const device = getDevice(home, targetId);
+      return controller.setDevice(device, toSetting(execution, device));
+    }
     if (execution.command !== 'action.devices.commands.ActivateScene' || execution.params.deactivate)
       throw new ControlError('unsupported', 'A scene can only be activated');
     return controller.activateScene(scene);

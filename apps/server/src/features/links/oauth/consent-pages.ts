@@ -10,7 +10,7 @@ import { buildCancelUrl } from './authorization-request';
 /** Without `field`, the error is about the whole form. */
 type FormError = { message: string; field?: string };
 
-const VOICE_PERMISSIONS = ['see your devices and scenes, and their state', 'switch and adjust lights, switch outlets and activate scenes'];
+const VOICE_PERMISSIONS = ['see your scenes, your devices and their state', 'switch and adjust lights, switch outlets and activate scenes'];
 
 // Google requires the page to name Google, not Google Assistant or Google Home.
 const CONSENT: Record<Service, { vendorName: string; permissions: string[] }> = {
@@ -48,7 +48,7 @@ function sendConsentPage(reply: FastifyReply, request: AuthorizationRequest, { i
         <button>Agree and link</button>
         <a class="button secondary" href="${buildCancelUrl(request)}">Cancel</a>
       </form>
-      <p class="muted">You can unlink at any time in the Porchlight app, under Settings, Linked services.</p>`,
+      <p class="muted">In the Porchlight app you can unlink at any time, or reset a forgotten password.</p>`,
   });
 }
 

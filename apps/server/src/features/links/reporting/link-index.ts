@@ -1,37 +1,41 @@
 import type { Context } from '../../../context';
-import type { Queries } from '../../../database/connect';
-import type { ActiveLink } from '../active-links';
-import { eq, sql } from 'drizzle-orm';
-import { prepared } from '../../../database/prepared';
-import { memberships } from '../../members/tables';
 import { selectActiveLinks } from '../active-links';
 
-const findHomeLinks = prepared(db => selectActiveLinks(db, eq(memberships.homeId, sql.placeholder('homeId'))));
+export type LinkIndex = { mayHaveLinks: (homeId: string) => boolean };
 
 /**
- * Returns a function that lists a home's active links, and makes no query for a home that has not been linked.
- * The process caches a superset of the linked homes' ids, which the `linked` signal keeps complete across processes.
+ * Spares ingest a query for each change in a home that has not been linked. The process caches a superset of the
+ * linked homes' ids, which the `linked` signal keeps complete across processes. While it loads, every home may have links.
  */
-export function createLinkIndex(ctx: Context): (db: Queries, homeId: string) => Promise<ActiveLink[]> {
+export function createLinkIndex(ctx: Context): LinkIndex {
   const linkedHomeIds = new Set<string>();
   let requiredVersion = 1;
   let loadedVersion = 0;
+  let isLoading = false;
 
   ctx.bus.on('linked', ({ homeId }) => linkedHomeIds.add(homeId));
   ctx.bus.on('missed', () => requiredVersion++);
 
-  async function loadHomeIds(db: Queries): Promise<void> {
-    const version = requiredVersion;
-    for (const { homeId } of await selectActiveLinks(db))
-      linkedHomeIds.add(homeId);
-    loadedVersion = version;
+  async function loadHomeIds(version: number): Promise<void> {
+    isLoading = true;
+    try {
+      for (const { homeId } of await selectActiveLinks(ctx.db))
+        linkedHomeIds.add(homeId);
+      loadedVersion = version;
+    }
+    catch (err) {
+      ctx.log.warn({ err }, 'The ids of linked homes could not be loaded');
+    }
+    isLoading = false;
   }
 
-  return async (db, homeId) => {
-    if (loadedVersion < requiredVersion)
-      await loadHomeIds(db);
-    return linkedHomeIds.has(homeId)
-      ? findHomeLinks(db).execute({ homeId })
-      : [];
+  return {
+    mayHaveLinks(homeId) {
+      if (loadedVersion === requiredVersion)
+        return linkedHomeIds.has(homeId);
+      if (!isLoading)
+        void loadHomeIds(requiredVersion);
+      return true;
+    },
   };
 }

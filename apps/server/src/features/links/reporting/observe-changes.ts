@@ -3,8 +3,12 @@ import type { Report } from '@porchlight/contract/reports';
 import type { Context } from '../../../context';
 import type { Queries } from '../../../database/connect';
 import type { HomeChange } from '../../homes/home-change';
+import type { LinkIndex } from './link-index';
 import type { ChangeSummary, Reporter } from './reporter';
-import { createLinkIndex } from './link-index';
+import { eq, sql } from 'drizzle-orm';
+import { prepared } from '../../../database/prepared';
+import { memberships } from '../../members/tables';
+import { selectActiveLinks } from '../active-links';
 import { affectsEndpoints } from './reporter';
 
 const EXPOSED_ATTRIBUTES = new Set<Report['attr']>([
@@ -18,6 +22,8 @@ const EXPOSED_ATTRIBUTES = new Set<Report['attr']>([
   'battery',
   'online',
 ]);
+
+const findHomeLinks = prepared(db => selectActiveLinks(db, eq(memberships.homeId, sql.placeholder('homeId'))));
 
 function summarizeChange({ setupChanged, messages, events, alerted }: HomeChange): ChangeSummary {
   const summary: ChangeSummary = {
@@ -37,11 +43,11 @@ function summarizeChange({ setupChanged, messages, events, alerted }: HomeChange
   return summary;
 }
 
-export function observeChanges(ctx: Context, reporters: Record<Service, Reporter | null>): void {
-  const listLinks = createLinkIndex(ctx);
-
+export function observeChanges(ctx: Context, index: LinkIndex, reporters: Record<Service, Reporter | null>): void {
   async function reportChange(db: Queries, homeId: string, summary: ChangeSummary): Promise<void> {
-    for (const link of await listLinks(db, homeId))
+    if (!index.mayHaveLinks(homeId))
+      return;
+    for (const link of await findHomeLinks(db).execute({ homeId }))
       await reporters[link.service]?.reportChange(db, link, summary);
   }
 
