@@ -34,6 +34,9 @@ export type Vendor = {
   unlinkAccount: (account: VendorAccount) => Promise<void>;
 };
 
+/** What the console shows of one vendor. */
+export type VendorView = { linkUrl: string; accounts: Pick<VendorAccount, 'id' | 'devices' | 'messages'>[] };
+
 const MAX_MESSAGE_COUNT = 1000;
 
 export function recordMessage(account: VendorAccount, message: VendorMessage): void {

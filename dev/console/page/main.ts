@@ -4,10 +4,12 @@ import { html, nothing, render } from 'lit-html';
 import { actions, read } from './api';
 import { housePanel } from './house/house-panel';
 import { mailPanel } from './mail-panel';
+import { vendorsPanel } from './vendors-panel';
 
 const PANELS = [
   housePanel,
   mailPanel,
+  vendorsPanel,
 ];
 const REDRAW_EVERY = 500;
 
