@@ -111,12 +111,12 @@ test('a time window that ends when it starts is rejected', async ({ page }) => {
 
   await saveAutomation(page);
 
-  await expect(page.getByText('A time window cannot end when it starts')).toBeVisible();
+  await expect(page.getByText('A time window cannot end when it starts', { exact: true })).toBeVisible();
   await screenshots(page, 'rule-editor-errors');
 });
 
 test('a rule without a sensor is rejected', async ({ page }) => {
   await saveAutomation(page);
 
-  await expect(page.getByText('Choose a sensor')).toBeVisible();
+  await expect(page.getByText('Choose a sensor', { exact: true })).toBeVisible();
 });

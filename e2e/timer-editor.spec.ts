@@ -94,13 +94,13 @@ test.describe('new timer', () => {
 
     await saveAutomation(page);
 
-    await expect(page.getByText('Choose at least one day')).toBeVisible();
-    await expect(page.getByText('Choose at least one light or outlet')).toBeVisible();
+    await expect(page.getByText('Choose at least one day', { exact: true })).toBeVisible();
+    await expect(page.getByText('Choose at least one light or outlet', { exact: true })).toBeVisible();
     await screenshots(page, 'timer-editor-errors');
   });
 
   test('an error disappears when its field is corrected', async ({ page }) => {
-    const error = page.getByText('Choose at least one light or outlet');
+    const error = page.getByText('Choose at least one light or outlet', { exact: true });
     await saveAutomation(page);
     await expect(error).toBeVisible();
 

@@ -19,10 +19,9 @@ type EditorLayoutProps<Values> = {
 export function EditorLayout<Values>({ type, automation, form, children }: EditorLayoutProps<Values>) {
   const { t } = useTranslation(['automations', 'common']);
   const canSave = useCanSave();
-  // A field with an error may be scrolled out of view, so the footer points to it.
-  const validationSummary = Object.keys(form.errors).length > 0
-    ? t('errors.summary')
-    : undefined;
+  // A field with an error may be scrolled out of view, so the footer repeats the first error.
+  const [firstError] = Object.values(form.errors);
+  const validationSummary = firstError && t('errors.summary', { reason: firstError });
   return (
     <>
       <ScreenBody>
