@@ -20,14 +20,11 @@ export async function deleteHome(db: Database, homeId: string): Promise<void> {
   await db.delete(homes).where(eq(homes.id, homeId));
 }
 
-/** By hub ID. */
-export async function homeNames(db: Database): Promise<Map<string, string>> {
-  const rows = await db.select({ hubId: homes.hubId, name: homes.name }).from(homes);
-  return new Map(rows.flatMap(({ hubId, name }) => (hubId
-    ? [
-        [hubId, name],
-      ]
-    : [])));
+export type HomesByHubId = Map<string | null, { name: string; timeZone: string }>;
+
+export async function getHomesByHubId(db: Database): Promise<HomesByHubId> {
+  const rows = await db.select({ hubId: homes.hubId, name: homes.name, timeZone: homes.timeZone }).from(homes);
+  return new Map(rows.map(home => [home.hubId, home]));
 }
 
 /** By address key. */

@@ -10,7 +10,7 @@ import { DATABASE_URL } from './database';
 import { runExpo } from './expo';
 import { keptHubsIn } from './hubs/kept-hubs';
 import { LOOPBACK } from './ports';
-import { homeNames } from './records';
+import { getHomesByHubId } from './records';
 import { ensureSampleHome } from './sample/ensure-sample-home';
 import { SAMPLE_LOGINS } from './sample/sample-data';
 import { startSampleHub } from './sample/sample-hub';
@@ -101,9 +101,9 @@ export async function startServices(options: DevOptions, lifecycle: Lifecycle): 
   const sampleHub = await startSampleHub(stack, sampleDirectory);
   lifecycle.addCleanup(sampleHub.stop);
 
-  const claimedHubs = await homeNames(stack.db);
+  const homesByHubId = await getHomesByHubId(stack.db);
   const resumedHubs = await persistentHubs.resume();
-  const unclaimedHub = resumedHubs.find(hub => !claimedHubs.has(hub.id)) ?? await persistentHubs.add();
+  const unclaimedHub = resumedHubs.find(hub => !homesByHubId.has(hub.id)) ?? await persistentHubs.add();
 
   if (appUrl)
     await startExpo(options, serverUrl, lifecycle);

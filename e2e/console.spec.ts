@@ -59,6 +59,17 @@ test('a device put into pairing in the console joins the home', async ({ page, s
   });
 });
 
+test('the clock is set in the home\'s time zone', async ({ page, stack, consoleUrl }) => {
+  await setUpHome(stack, { timeZone: 'Europe/Amsterdam' });
+  await page.goto(consoleUrl);
+
+  await page.getByLabel('Date and time').fill('2030-07-01T07:00');
+  await page.getByRole('button', { name: 'Jump' }).click();
+
+  await expect(page.getByRole('region', { name: 'Clock' })).toContainText('1 Jul 2030, 07:0');
+  expect(new Date(stack.clock.now()).toISOString()).toContain('2030-07-01T05:0');
+});
+
 test('the console shows the label of a new hub', async ({ page, stack, consoleUrl }) => {
   await page.goto(consoleUrl);
 

@@ -25,6 +25,8 @@ export type DeviceView = {
 export type HubSummary = { hubId: string; homeName: string | null; connected: boolean };
 
 export type HubView = HubSummary & {
+  /** The home's time zone, or UTC while the hub is unclaimed. */
+  timeZone: string;
   faults: Faults;
   devices: DeviceView[];
   commands: HubCommand[];

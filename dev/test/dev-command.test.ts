@@ -146,14 +146,29 @@ describe('with a valid configuration', () => {
       expect(await readConsole(`/hubs/${hubId}`)).toMatchObject({ connected: true, homeName: null });
     });
 
+    it('runs a sample rule when its door is opened in the console', async () => {
+      const owner = await devCommand.signInAs('Owner');
+      const { hub } = await owner.snapshot();
+      const door = await findDevice(owner, 'Front door');
+
+      await fetch(`${devCommand.getPrintedValue('Console')}/hubs/${hub.id}/devices/${door.zigbeeIeee}`, {
+        method: 'PATCH',
+        body: JSON.stringify({ contactOpen: true }),
+      });
+
+      await expect.poll(() => findDevice(owner, 'Hall light')).toMatchObject({
+        state: { on: true },
+      });
+    });
+
     it('delivers a command to a sample bulb', async () => {
       const owner = await devCommand.signInAs('Owner');
-      const { id: deviceId } = await findDevice(owner, 'Hall light');
+      const { id: deviceId } = await findDevice(owner, 'Ceiling light');
 
       const { hubId } = await owner.command({ deviceId, cluster: 'level', value: 80 });
 
       const { devices } = await readConsole(`/hubs/${hubId}`);
-      expect(devices.find(device => device.name === 'Hall light').state).toMatchObject({ on: true, level: 80 });
+      expect(devices.find(device => device.name === 'Ceiling light').state).toMatchObject({ on: true, level: 80 });
     });
   });
 
@@ -186,7 +201,7 @@ describe('with a valid configuration', () => {
     });
 
     it('controls a sample bulb without pairing it again', async () => {
-      const { id: deviceId } = await findDevice(owner, 'Hall light');
+      const { id: deviceId } = await findDevice(owner, 'Ceiling light');
 
       expect(await owner.command({ deviceId, cluster: 'level', value: 30 })).toMatchObject({ status: 'done' });
     });

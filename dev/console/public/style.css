@@ -49,9 +49,10 @@ button, .button { display: inline-flex; min-width: 44px; align-items: center; ju
 :is(button, .button):active { scale: 0.96; }
 button:disabled { opacity: 0.5; cursor: default; }
 button.primary, .button.primary { background: var(--accent); color: #0f0f0f; }
-button.quiet { padding: 0 8px; background: none; color: var(--muted); }
+button.quiet { padding: 0 8px; background: none; color: var(--muted); font-size: 13px; font-weight: 500; }
+button.grow { padding: 0 8px; }
 :is(button, .button):is([aria-current='page'], [aria-pressed='true']) { background: var(--ink); color: var(--card); }
-input, select { width: 100%; padding: 0 12px; border-radius: 12px; color: var(--ink); font-size: 15px; }
+input, select { width: 100%; min-width: 0; padding: 0 12px; border-radius: 12px; color: var(--ink); font-size: 15px; }
 label { display: grid; gap: 4px; color: var(--muted); font-size: 13px; }
 form.row { align-items: end; }
 label.check { display: flex; min-height: 44px; align-items: center; gap: 12px; color: inherit; font-size: inherit; cursor: pointer; }

@@ -1,4 +1,5 @@
 import type { VirtualHub } from '../../hubs/virtual-hub';
+import type { HomesByHubId } from '../../records';
 import type { Stack } from '../../stack';
 import type { HubSummary, HubView } from '../views';
 import type { ConsoleRoutes, OfHub } from './context';
@@ -7,7 +8,7 @@ import { addressKey } from '@porchlight/contract/values';
 import { renderSVG } from 'uqr';
 import * as z from 'zod';
 import { rounded } from '../../house/readings';
-import { deviceNames, homeNames } from '../../records';
+import { deviceNames, getHomesByHubId } from '../../records';
 import { findHub } from './context';
 
 const newHubInput = z.object({
@@ -20,13 +21,13 @@ const faultsInput = z.object({
   offline: z.boolean().nullish().transform(Boolean),
 });
 
-function summaryOf({ id, connected }: VirtualHub, homes: Map<string, string>): HubSummary {
-  return { hubId: id, homeName: homes.get(id) ?? null, connected };
+function createHubSummary({ id, connected }: VirtualHub, homes: HomesByHubId): HubSummary {
+  return { hubId: id, homeName: homes.get(id)?.name ?? null, connected };
 }
 
-async function viewOf(hub: VirtualHub, { db }: Stack): Promise<HubView> {
+async function createHubView(hub: VirtualHub, { db }: Stack): Promise<HubView> {
   const [homes, names] = await Promise.all([
-    homeNames(db),
+    getHomesByHubId(db),
     deviceNames(db, hub.id),
   ]);
   const devices = [
@@ -47,7 +48,8 @@ async function viewOf(hub: VirtualHub, { db }: Stack): Promise<HubView> {
     };
   }));
   return {
-    ...summaryOf(hub, homes),
+    ...createHubSummary(hub, homes),
+    timeZone: homes.get(hub.id)?.timeZone ?? 'UTC',
     faults: hub.faults,
     devices,
     commands: hub.commands,
@@ -56,10 +58,10 @@ async function viewOf(hub: VirtualHub, { db }: Stack): Promise<HubView> {
 
 export const hubRoutes: ConsoleRoutes = (app, { stack, startKeptHub }) => {
   app.get('/hubs', async () => {
-    const homes = await homeNames(stack.db);
+    const homes = await getHomesByHubId(stack.db);
     return [
       ...stack.hubs.values(),
-    ].map(hub => summaryOf(hub, homes));
+    ].map(hub => createHubSummary(hub, homes));
   });
 
   app.post('/hubs', async ({ body }) => {
@@ -70,7 +72,7 @@ export const hubRoutes: ConsoleRoutes = (app, { stack, startKeptHub }) => {
     return { hubId: hub.id };
   });
 
-  app.get<OfHub>('/hubs/:id', ({ params }) => viewOf(findHub(stack, params.id), stack));
+  app.get<OfHub>('/hubs/:id', ({ params }) => createHubView(findHub(stack, params.id), stack));
 
   app.get<OfHub>('/hubs/:id/qr.svg', ({ params }, reply) =>
     reply.type('image/svg+xml').send(renderSVG(formatHubId(findHub(stack, params.id).id), { border: 4 })));

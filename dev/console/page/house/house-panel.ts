@@ -50,12 +50,27 @@ async function hubView(hubId: string) {
     read<{ now: string }>('/clock'),
     read<Welcome>('/welcome'),
   ]);
+  const controlCards = [
+    clockCard(Date.parse(clock.now), hub.timeZone),
+    newDeviceCard(hub),
+    faultsCard(hub),
+    commandsCard(hub),
+    loginsCard(welcome),
+  ];
+  // The label comes first only while it is needed for claiming the hub.
+  const sideCards = hub.homeName === null
+    ? [
+        labelCard(hub),
+        ...controlCards,
+      ]
+    : [
+        ...controlCards,
+        labelCard(hub),
+      ];
   return keyed(hubId, html`
     <div class="columns">
       <div class="stack sections">${deviceGroups(hub)}</div>
-      <div class="stack">
-        ${labelCard(hub)}${newDeviceCard(hub)}${clockCard(Date.parse(clock.now))}${faultsCard(hub)}${loginsCard(welcome)}${commandsCard(hub)}
-      </div>
+      <div class="stack">${sideCards}</div>
     </div>
   `);
 }

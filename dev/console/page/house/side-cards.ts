@@ -3,6 +3,7 @@ import type { Faults } from '../../../hubs/virtual-hub';
 import type { HubView, Welcome } from '../../views';
 import { HOUR, MINUTE } from '@porchlight/contract/limits';
 import { formatHubId } from '@porchlight/contract/typed-input';
+import { inZone } from '@porchlight/domain/local-time';
 import { html } from 'lit-html';
 import { when } from 'lit-html/directives/when.js';
 import { KINDS, MODELS } from '../../../house/models';
@@ -53,17 +54,22 @@ export function faultsCard({ hubId, faults }: HubView) {
   `;
 }
 
-export function clockCard(now: number) {
-  const set = (time: number) => act('PUT', '/clock', { now: time });
+/** Converts the value of a `datetime-local` input, read in `timeZone`, to epoch milliseconds. */
+function parseLocalTime(value: string, timeZone: string): number {
+  return inZone(Date.parse(`${value}Z`), 'UTC').toPlainDateTime().toZonedDateTime(timeZone).epochMilliseconds;
+}
+
+export function clockCard(now: number, timeZone: string) {
+  const setClock = (time: number) => act('PUT', '/clock', { now: time });
   return html`
     <section class="card" aria-label="Clock">
-      <div class="row"><h2 class="grow">Clock</h2><button class="quiet" @click=${() => set(Date.now())}>Back to real time</button></div>
+      <div class="row"><h2 class="grow">Clock</h2><button class="quiet" @click=${() => setClock(Date.now())}>Back to real time</button></div>
       <div>
-        <p class="reading">${new Date(now).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'medium' })}</p>
-        <p class="muted">For the server and every hub, shown in ${new Intl.DateTimeFormat().resolvedOptions().timeZone}.</p>
+        <p class="reading">${new Date(now).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'medium', timeZone })}</p>
+        <p class="muted">For the server and every hub, shown in ${timeZone}.</p>
       </div>
-      <div class="row">${Object.entries(CLOCK_STEPS).map(([label, step]) => html`<button class="grow" @click=${() => set(now + step)}>${label}</button>`)}</div>
-      <form class="row" @submit=${submitted(({ time = '' }) => set(Date.parse(time)))}>
+      <div class="row">${Object.entries(CLOCK_STEPS).map(([label, step]) => html`<button class="grow" @click=${() => setClock(now + step)}>${label}</button>`)}</div>
+      <form class="row" @submit=${submitted(({ time = '' }) => setClock(parseLocalTime(time, timeZone)))}>
         <label class="grow">Date and time <input name="time" type="datetime-local" required></label>
         <button>Jump</button>
       </form>
