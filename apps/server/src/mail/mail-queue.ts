@@ -11,15 +11,17 @@ import { renderMail } from './render-mail';
 type EnqueueOptions = {
   /** Milliseconds after which an undelivered message is discarded. Keep it below the job queue's four days of retries. */
   ttl?: number;
-  /** An undelivered message with the same recipient and key is replaced. */
+  /** The home that the message is about. Removing the recipient from that home cancels the message. */
+  homeId?: string;
+  /** An undelivered message with the same recipient, `homeId` and key is replaced. */
   key?: string;
 };
 
 export type MailQueue = {
   /** Sends `content` once `tx` commits, and retries while the SMTP server is unavailable. */
   enqueue: (tx: Queries, content: MailContent, options?: EnqueueOptions) => Promise<void>;
-  /** Deletes every undelivered message to `address`. */
-  cancelAll: (tx: Queries, address: string) => Promise<void>;
+  /** Deletes every undelivered message to `address`, or only those about `homeId`. */
+  cancelAll: (tx: Queries, address: string, homeId?: string) => Promise<void>;
 };
 
 /** `expiresAt` is system time, like the job queue's retry schedule. */
@@ -32,8 +34,14 @@ const DEFAULT_TTL = DAY;
 /** Messages contain addresses and single-use codes, so job rows store them encrypted and errors are logged without their text. */
 export function createMailQueue({ db, jobs, mailer, settings, log, repeat }: Pick<Context, 'db' | 'jobs' | 'mailer' | 'settings' | 'log' | 'repeat'>): MailQueue {
   const deriveKey = (label: string): string => createHmac('sha256', settings.AUTH_SECRET).update(`mail queue:${label}`).digest('hex');
-  const getJobKeyPrefix = (address: string): string => `mail:${deriveKey(`recipient:${address}`)}:`;
   const encryptionKey = deriveKey('encryption');
+
+  function getJobKeyPrefix(address: string, homeId?: string): string {
+    const recipientPrefix = `mail:${deriveKey(`recipient:${address}`)}:`;
+    return homeId
+      ? `${recipientPrefix}${deriveKey(`home:${homeId}`)}:`
+      : recipientPrefix;
+  }
 
   const enqueueJob = jobs.define<MailJob>(JOB_NAME, async ({ ciphertext, expiresAt }) => {
     if (Date.now() >= expiresAt)
@@ -55,15 +63,15 @@ export function createMailQueue({ db, jobs, mailer, settings, log, repeat }: Pic
     array(select id from graphile_worker.jobs where task_identifier = ${JOB_NAME} and attempts >= max_attempts))`));
 
   return {
-    async enqueue(tx, content, { ttl = DEFAULT_TTL, key = newId() } = {}) {
+    async enqueue(tx, content, { ttl = DEFAULT_TTL, homeId, key = newId() } = {}) {
       const ciphertext = await symmetricEncrypt({
         key: encryptionKey,
         data: JSON.stringify(content),
       });
-      await enqueueJob(tx, { ciphertext, expiresAt: Date.now() + ttl }, { key: getJobKeyPrefix(content.to) + key });
+      await enqueueJob(tx, { ciphertext, expiresAt: Date.now() + ttl }, { key: getJobKeyPrefix(content.to, homeId) + key });
     },
-    async cancelAll(tx, address) {
-      await tx.execute(sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where starts_with(key, ${getJobKeyPrefix(address)})`);
+    async cancelAll(tx, address, homeId) {
+      await tx.execute(sql`select graphile_worker.remove_job(key) from graphile_worker.jobs where starts_with(key, ${getJobKeyPrefix(address, homeId)})`);
     },
   };
 }

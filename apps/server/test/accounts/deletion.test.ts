@@ -1,4 +1,5 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
+import { alertRoutes } from '@porchlight/contract/alerts';
 import { homeRoutes } from '@porchlight/contract/homes';
 import { hubRoutes } from '@porchlight/contract/hubs';
 import { memberRoutes } from '@porchlight/contract/members';
@@ -27,8 +28,14 @@ async function addOwner(owner, invitee) {
   return member;
 }
 
-/** Leaves commands, events and an alert for `person` in the home. */
+/** Stores alert settings, a push token, commands, events and an alert for `person` in the home. */
 async function generateActivity(person, { devices, hub }) {
+  await person.call(alertRoutes.changeSettings, {
+    body: { lowBattery: false },
+  });
+  await person.call(alertRoutes.registerPushToken, {
+    body: { token: `token-of-${person.user.id}`, platform: 'ios' },
+  });
   await person.call(homeRoutes.change, {
     body: { mode: 'away' },
   });

@@ -5,6 +5,7 @@ import { createClient } from '@porchlight/dev/client/client';
 import { setUpHome } from '@porchlight/dev/homes';
 import { addMember } from '@porchlight/dev/members';
 import { describe, expect, it } from 'vitest';
+import { listAlertMail } from '../history/support';
 import { startSecondServer } from '../support/second-server';
 import { startSuiteStack } from '../support/suite-stack';
 
@@ -45,6 +46,16 @@ describe('a member who is removed while their app is open', () => {
     await expect.poll(() => memberListener.socket.connected).toBe(false);
 
     expect(memberListener.messages.filter(([, message]) => message.deviceId === devices.Door.id)).toEqual([]);
+  });
+
+  it('receives no further alert by mail', async () => {
+    const { owner, member, devices, hub, removeMember } = await setUpAwayHome();
+    const remainingMember = await addMember(stack, owner);
+    await removeMember();
+    devices.Door.virtual.set({ contactOpen: true });
+    await hub.settled();
+    expect(await listAlertMail(stack, remainingMember)).toHaveLength(1);
+    expect(await listAlertMail(stack, member)).toEqual([]);
   });
 
   it('cannot reconnect', async () => {

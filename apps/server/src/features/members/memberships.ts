@@ -54,9 +54,10 @@ function assertOtherOwnerExists(members: Membership[], membershipId: string): vo
 }
 
 async function deleteMembership(ctx: Context, { change, members }: MemberEdit, membershipId: string): Promise<void> {
-  const { userId, homeId } = byId(members, membershipId, 'Member');
+  const { userId, homeId, invitedEmail } = byId(members, membershipId, 'Member');
   assertOtherOwnerExists(members, membershipId);
   await change.tx.delete(memberships).where(eq(memberships.id, membershipId));
+  await ctx.mailQueue.cancelAll(change.tx, invitedEmail, homeId);
   if (userId)
     change.afterCommit.push(() => ctx.bus.publish('accessEnded', { userId, homeId }));
 }

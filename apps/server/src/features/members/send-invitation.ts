@@ -38,7 +38,7 @@ async function upsertInvitation(ctx: Context, { change: { tx, home }, callerMemb
     homeName: home.name,
     code,
   });
-  await ctx.mailQueue.enqueue(tx, mail, { key: `invitation:${home.id}` });
+  await ctx.mailQueue.enqueue(tx, mail, { homeId: home.id, key: 'invitation' });
   return {
     ...found(rows, 'Invitation'),
     status: 'invited',
