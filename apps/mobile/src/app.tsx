@@ -15,6 +15,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KitProvider } from '@/components/ui';
+import { InvitationRedirect } from '@/features/members/components/invitation-redirect';
 import { queryClient } from '@/lib/api/query-client';
 import { i18n } from '@/lib/i18n';
 import { useLiveHome } from '@/lib/realtime/use-live-home';
@@ -50,6 +51,7 @@ function Content() {
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <KitProvider>
         <RootNavigator />
+        <InvitationRedirect />
       </KitProvider>
     </NavigationContainer>
   );

@@ -1,10 +1,27 @@
 import type { Feature } from '@/navigation/feature';
+import { AccountScreen } from './account-screen';
+import { ChangePasswordScreen } from './change-password-screen';
+import { ConfirmEmailScreen } from './confirm-email-screen';
+import { DeleteAccountScreen } from './delete-account-screen';
+import { ForgotPasswordScreen } from './forgot-password-screen';
+import { ResetPasswordScreen } from './reset-password-screen';
 
 export type AccountParams = {
   Account: undefined;
+  ChangePassword: undefined;
+  ConfirmEmail: undefined;
+  DeleteAccount: undefined;
   ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { code?: string } | undefined;
 };
 
 export const accountFeature: Feature<AccountParams> = {
-  screens: {},
+  screens: {
+    Account: { component: AccountScreen, access: 'user', path: 'account' },
+    ChangePassword: { component: ChangePasswordScreen, access: 'user', path: 'change-password' },
+    ConfirmEmail: { component: ConfirmEmailScreen, access: 'user', path: 'confirm-email' },
+    DeleteAccount: { component: DeleteAccountScreen, access: 'user', path: 'delete-account' },
+    ForgotPassword: { component: ForgotPasswordScreen, access: 'public', path: 'forgot-password' },
+    ResetPassword: { component: ResetPasswordScreen, access: 'public', path: 'reset-password' },
+  },
 };

@@ -1,10 +1,15 @@
 import type { Feature } from '@/navigation/feature';
+import { InvitationScreen } from './invitation-screen';
+import { MembersScreen } from './members-screen';
 
 export type MembersParams = {
   Members: undefined;
-  Invitation: { code?: string } | undefined;
+  Invitation: { code?: string; precedesHubSetup?: true } | undefined;
 };
 
 export const membersFeature: Feature<MembersParams> = {
-  screens: {},
+  screens: {
+    Members: { component: MembersScreen, access: 'owner', path: 'members' },
+    Invitation: { component: InvitationScreen, access: 'public', path: 'invitation' },
+  },
 };

@@ -1,0 +1,28 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Mail } from '@porchlight/dev/mailbox';
+import { expectAccessible } from './accessibility';
+import { screenshots } from './looks';
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function confirmDialog(page: Page, title: string, buttonName: string): Promise<void> {
+  await getButton(page.getByRole('dialog', { name: title }), buttonName).click();
+}
+
+export async function auditScreen(page: Page, screenshotName: string): Promise<void> {
+  await screenshots(page, screenshotName);
+  await expectAccessible(page);
+}
+
+/** Renders the HTML part of `mail` as a mail client would, and clicks its button. */
+export async function followMailLink(page: Page, mail: Mail): Promise<void> {
+  await page.goto('about:blank');
+  await page.setContent(mail.html ?? '');
+  await page.getByRole('link').click();
+}
