@@ -10,8 +10,8 @@ const FRAME = {
   viewBox: '0 0 320 220',
   preserveAspectRatio: 'xMidYMin meet',
 } as const;
-/** Cones of different spread, laid over each other, give the beam a soft edge. */
-const SPREADS = [150, 138, 126, 114, 102, 90];
+/** Overlapping translucent cones soften the beam's edge without an SVG blur filter, which is slow on phones. */
+const CONE_HALF_WIDTHS = Array.from({ length: 16 }, (_, index) => 80 + index * 5);
 
 /** A hanging lamp whose beam has the light's colour and strength. `level` is 0 when it is off. */
 export function Pendant({ colour, level }: { colour: string; level: number }) {
@@ -28,8 +28,8 @@ export function Pendant({ colour, level }: { colour: string; level: number }) {
         <Svg {...FRAME}>
           <Defs>
             <LinearGradient id={`${id}beam`} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0} stopColor={colour} stopOpacity={0.3} />
-              <Stop offset={0.45} stopColor={colour} stopOpacity={0.075} />
+              <Stop offset={0} stopColor={colour} stopOpacity={0.16} />
+              <Stop offset={0.45} stopColor={colour} stopOpacity={0.04} />
               <Stop offset={1} stopColor={colour} stopOpacity={0} />
             </LinearGradient>
             <RadialGradient id={`${id}halo`}>
@@ -39,7 +39,7 @@ export function Pendant({ colour, level }: { colour: string; level: number }) {
             </RadialGradient>
           </Defs>
           <Ellipse cx={160} cy={104} rx={160} ry={116} fill={`url(#${id}halo)`} />
-          {SPREADS.map(spread => <Path key={spread} d={`M110 88h100L${160 + spread} 220H${160 - spread}z`} fill={`url(#${id}beam)`} />)}
+          {CONE_HALF_WIDTHS.map(halfWidth => <Path key={halfWidth} d={`M110 88h100L${160 + halfWidth} 220H${160 - halfWidth}z`} fill={`url(#${id}beam)`} />)}
         </Svg>
       </Animated.View>
       <View className="absolute inset-0">

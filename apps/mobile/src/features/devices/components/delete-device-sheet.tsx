@@ -4,41 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DEVICE_ICONS } from '@/components/art/device-icons';
 import { Button, Row, RowGroup, Sheet, Text, toast } from '@/components/ui';
+import { describeRule, describeTimer } from '@/features/automations/descriptions';
 import { useWrite } from '@/lib/api/hooks';
 import { useCanControl } from '@/stores/connection-store';
 import { useSnapshot } from '@/stores/home-store';
-import { usesOf } from '../device-uses';
-
-function Consequences({ deviceId }: { deviceId: string }) {
-  const { t } = useTranslation('devices');
-  const snapshot = useSnapshot(whole => whole);
-  const uses = usesOf(deviceId, snapshot);
-  const used = Object.values(uses).some(list => list.length > 0);
-  const automationFate = (stops: boolean) => t(stops ? 'delete.automationStops' : 'delete.automationGoesOn');
-  const sensorName = (id: string | null) => snapshot.devices.find(device => device.id === id)?.name ?? t('delete.noSensor');
-  return (
-    <>
-      <Text className="px-2 text-center text-muted">{t(used ? 'delete.used' : 'delete.unused')}</Text>
-      {used && (
-        <RowGroup footnote={t('delete.replaceHint')}>
-          {uses.scenes.map(({ scene, stops }) => <Row key={scene.id} icon="palette-outline" tone="success" label={scene.name} detail={t(stops ? 'delete.sceneStops' : 'delete.sceneGoesOn')} />)}
-          {uses.timers.map(({ timer, stops }) => <Row key={timer.id} icon="clock-outline" tone="warning" label={t(`delete.timer.${timer.kind}`, { time: timer.time })} detail={automationFate(stops)} />)}
-          {uses.rules.map(({ rule, stops }) => (
-            <Row
-              key={rule.id}
-              {...DEVICE_ICONS.motion}
-              label={t(`delete.rule.${rule.event}`, {
-                sensor: sensorName(rule.sensorId),
-              })}
-              detail={automationFate(stops)}
-            />
-          ))}
-          {uses.remotes.map(({ remote, stops }) => <Row key={remote.id} {...DEVICE_ICONS.remote} label={remote.name} detail={t(stops ? 'delete.remoteStops' : 'delete.remoteGoesOn')} />)}
-        </RowGroup>
-      )}
-    </>
-  );
-}
+import { findDeviceReferences } from '../device-references';
 
 type DeleteDeviceSheetProps = { device: Device; onReplace: () => void; onClose: () => void };
 
@@ -46,7 +16,8 @@ export function DeleteDeviceSheet({ device, onReplace, onClose }: DeleteDeviceSh
   const { t } = useTranslation(['devices', 'common']);
   const navigation = useNavigation();
   const canPair = useCanControl();
-  const remove = useWrite(deviceRoutes.remove, {
+  const snapshot = useSnapshot(current => current);
+  const deleteDevice = useWrite(deviceRoutes.remove, {
     refreshesHome: true,
     onSuccess() {
       toast.success(t('delete.done', { name: device.name }));
@@ -54,22 +25,35 @@ export function DeleteDeviceSheet({ device, onReplace, onClose }: DeleteDeviceSh
         navigation.goBack();
     },
   });
+
+  const { scenes, timers, rules, remotes } = findDeviceReferences(device.id, snapshot);
+  const hasReferences = [scenes, timers, rules, remotes].some(references => references.length > 0);
+  const describeEffect = (kind: 'scene' | 'automation' | 'remote', isRequired: boolean) => t(`delete.${kind}.${isRequired ? 'required' : 'optional'}`);
+
   const footer = (
     <>
       <Button
         variant="danger"
         label={t('common:delete')}
-        loading={remove.isPending}
-        onPress={() => remove.mutate({
+        loading={deleteDevice.isPending}
+        onPress={() => deleteDevice.mutate({
           params: { id: device.id },
         })}
       />
-      <Button variant="secondary" label={t('delete.replace')} disabled={!canPair || remove.isPending} onPress={onReplace} />
+      <Button variant="secondary" label={t('delete.replace')} disabled={!canPair || deleteDevice.isPending} onPress={onReplace} />
     </>
   );
   return (
     <Sheet title={t('delete.title', { name: device.name })} footer={footer} onClose={onClose}>
-      <Consequences deviceId={device.id} />
+      <Text className="px-2 text-center text-muted">{t(hasReferences ? 'delete.used' : 'delete.unused')}</Text>
+      {hasReferences && (
+        <RowGroup footnote={t('delete.replaceHint')}>
+          {scenes.map(({ scene, isRequired }) => <Row key={scene.id} icon="palette-outline" tone="success" label={scene.name} detail={describeEffect('scene', isRequired)} />)}
+          {timers.map(({ timer, isRequired }) => <Row key={timer.id} icon="clock-outline" tone="warning" label={describeTimer(timer, snapshot)} detail={describeEffect('automation', isRequired)} />)}
+          {rules.map(({ rule, isRequired }) => <Row key={rule.id} {...DEVICE_ICONS.motion} label={describeRule(rule, snapshot)} detail={describeEffect('automation', isRequired)} />)}
+          {remotes.map(({ remote, isRequired }) => <Row key={remote.id} {...DEVICE_ICONS.remote} label={remote.name} detail={describeEffect('remote', isRequired)} />)}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -5,47 +5,49 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { DevicePicture } from '@/components/art/device-picture';
 import { Badge, Card, Text } from '@/components/ui';
-
-const LOW_BATTERY = 20;
+import { hasLowBattery } from '../has-low-battery';
 
 type Statistic = { label: string; value: string };
-type DeviceSummaryProps = DetailProps & { headline: string; active?: boolean; statistics: Statistic[]; children?: ReactNode };
+type DeviceSummaryProps = DetailProps & { headline: string; caption?: string; active?: boolean; statistic?: Statistic; children?: ReactNode };
 
-/** The top of a detail screen: the device's picture, its state in a word, and its figures. */
-export function DeviceSummary({ device, blocked, headline, active, statistics, children }: DeviceSummaryProps) {
+/** The device's picture and state, above a row of `statistic`, battery level and connection status. */
+export function DeviceSummary({ device, blocked, headline, caption, active, statistic, children }: DeviceSummaryProps) {
   const { t } = useTranslation('devices');
   const { battery, online } = device;
-  const connection = online
+  const connectionStatus = online
     ? t(blocked ? 'unknown' : 'online')
     : t('offline.title');
-  const cells = [
-    ...statistics,
-    ...(battery === null
-      ? []
-      : [
-          {
-            label: t('battery'),
-            value: t('percent', { value: battery }),
-          },
-        ]),
-    {
-      label: t('connection'),
-      value: connection,
-    },
-  ];
+  const activeBackground = device.type === 'outlet'
+    ? 'bg-accent-soft'
+    : 'bg-warning-soft';
+
+  const statistics = statistic
+    ? [statistic]
+    : [];
+  if (battery !== null) {
+    statistics.push({
+      label: t('battery'),
+      value: t('percent', { value: battery }),
+    });
+  }
+  statistics.push({
+    label: t('connection'),
+    value: connectionStatus,
+  });
+
   return (
     <Card className="items-center gap-4 rounded-3xl pt-6">
-      <View className={twMerge('size-32 items-center justify-center rounded-full bg-field', active && (device.type === 'outlet'
-        ? 'bg-accent-soft'
-        : 'bg-warning-soft'), blocked && 'opacity-40')}
-      >
-        <DevicePicture type={device.type} state={device.state} size={88} />
+      <View className={twMerge('size-28 items-center justify-center rounded-full bg-field', active && activeBackground, blocked && 'bg-field opacity-40')}>
+        <DevicePicture type={device.type} state={device.state} size={80} />
       </View>
-      <Text aria-live="polite" variant="headline" className={twMerge('text-center', blocked && 'text-muted')}>{headline}</Text>
-      {battery !== null && battery <= LOW_BATTERY && <Badge tone="warning" icon="battery-alert-variant-outline" label={t('lowBattery')} className="self-center" />}
+      <View accessible>
+        <Text variant={caption ? 'display' : 'headline'} className={twMerge('text-center tabular-nums', blocked && 'text-muted')}>{headline}</Text>
+        {Boolean(caption) && <Text variant="secondary" className="text-center">{caption}</Text>}
+      </View>
+      {hasLowBattery(device) && <Badge tone="warning" icon="battery-alert-variant-outline" label={t('lowBattery')} className="self-center" />}
       {children}
       <View className="flex-row self-stretch border-t border-line pt-4">
-        {cells.map(({ label, value }, index) => (
+        {statistics.map(({ label, value }, index) => (
           <View key={label} accessible className={twMerge('flex-1 gap-0.5 px-1', index > 0 && 'border-l border-line')}>
             <Text variant="caption" className="text-center">{label}</Text>
             <Text className="text-center font-semibold">{value}</Text>

@@ -1,28 +1,33 @@
 import type { Device } from '@porchlight/contract/devices';
-import { nameInput } from '@porchlight/contract/typed-input';
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { deviceRoutes } from '@porchlight/contract/devices';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
-import { Button, FormTextField, Sheet } from '@/components/ui';
-import { useDeviceChange } from '../use-device-change';
+import { Button, ErrorText, FormTextField, Sheet } from '@/components/ui';
+import { useWrite } from '@/lib/api/hooks';
+import { useWriteForm } from '@/lib/use-write-form';
 
-const renameInput = z.object({ name: nameInput });
+const renameSchema = deviceRoutes.change.body.pick({ name: true }).required();
 
 export function RenameSheet({ device, onClose }: { device: Device; onClose: () => void }) {
   const { t } = useTranslation(['devices', 'common']);
-  const change = useDeviceChange(device, { onSuccess: onClose, inlineError: true });
-  const form = useForm({
+  const updateDevice = useWrite(deviceRoutes.change, { refreshesHome: true, inlineError: true, onSuccess: onClose });
+  const { form, saving, dirty, submit, formError, getInputProps } = useWriteForm({
     defaultValues: { name: device.name },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: renameInput },
-    onSubmit: ({ value }) => change.save(value),
+    schema: renameSchema,
+    save: body => updateDevice.mutateAsync({
+      params: { id: device.id },
+      body,
+    }),
   });
-  const dirty = useStore(form.store, state => !state.isDefaultValue);
-  const submit = () => void form.handleSubmit();
+  const footer = (
+    <>
+      <ErrorText message={formError} />
+      <Button label={t('common:save')} loading={saving} onPress={submit} />
+    </>
+  );
   return (
-    <Sheet title={t('rename.title')} dirty={dirty} onClose={onClose} footer={<Button label={t('common:save')} loading={Boolean(change.pending)} onPress={submit} />}>
+    <Sheet title={t('rename.title')} dirty={dirty} footer={footer} onClose={onClose}>
       <form.Field name="name">
-        {field => <FormTextField field={field} label={t('rename.label')} hint={t('rename.hint')} error={change.error} enterKeyHint="done" selectTextOnFocus onSubmitEditing={submit} />}
+        {field => <FormTextField field={field} {...getInputProps('name')} label={t('rename.label')} hint={t('rename.hint')} enterKeyHint="done" selectTextOnFocus onSubmitEditing={submit} />}
       </form.Field>
     </Sheet>
   );

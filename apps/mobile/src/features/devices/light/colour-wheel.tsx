@@ -1,4 +1,5 @@
 import type { Colour } from '@/components/art/light-colour';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
@@ -7,33 +8,64 @@ import { hueColour } from '@/components/art/light-colour';
 import { lazySkia } from '@/components/skia/lazy-skia';
 import { adjustableProps } from '@/components/ui';
 import { colourName } from './named-tints';
-import { colourAt, pointOf } from './wheel-geometry';
+import { convertColourToPoint, convertPointToColour } from './wheel-geometry';
 
-const SIZE = 232;
-const THUMB = 36;
-/** The thumb stays inside the disc, so its outer band is all fully saturated. */
-const REACH = (SIZE - THUMB) / 2;
+const WHEEL_SIZE = 232;
+const THUMB_SIZE = 36;
+/** Large enough to stay visible around a fingertip. */
+const PRESSED_THUMB_SCALE = 1.6;
+/** Smaller than the wheel's radius, so that the thumb stays inside the wheel. */
+const FULL_SATURATION_RADIUS = (WHEEL_SIZE - THUMB_SIZE) / 2;
 
 const HueDisc = lazySkia(() => import('./hue-disc'));
 
+function Thumb({ colour, isPressed }: { colour: Colour; isPressed: boolean }) {
+  const { x, y } = convertColourToPoint(colour, FULL_SATURATION_RADIUS);
+  const transform = [
+    { translateX: x },
+    { translateY: y },
+    {
+      scale: isPressed ? PRESSED_THUMB_SCALE : 1,
+    },
+  ];
+  return (
+    <View
+      className="pointer-events-none rounded-full border-4 border-white shadow-thumb"
+      style={{
+        width: THUMB_SIZE,
+        height: THUMB_SIZE,
+        backgroundColor: hueColour(colour),
+        transform,
+      }}
+    />
+  );
+}
+
 type ColourWheelProps = { colour: Colour | null; disabled?: boolean; onChange: (colour: Colour) => void };
 
-/** A finger sets hue and saturation together. Keys and screen readers turn the hue. */
+/** A touch sets hue and saturation. The keyboard and screen reader actions set the hue only. */
 export function ColourWheel({ colour, disabled, onChange }: ColourWheelProps) {
   const { t } = useTranslation('devices');
-  const follow = ({ x, y }: { x: number; y: number }) => onChange(colourAt({ x: x - SIZE / 2, y: y - SIZE / 2 }, REACH));
-  const drag = usePanGesture({
+  const [isPressed, setIsPressed] = useState(false);
+
+  function handleTouch({ x, y }: { x: number; y: number }) {
+    onChange(convertPointToColour({ x: x - WHEEL_SIZE / 2, y: y - WHEEL_SIZE / 2 }, FULL_SATURATION_RADIUS));
+  }
+
+  const pan = usePanGesture({
     enabled: !disabled,
     runOnJS: true,
-    onActivate: follow,
+    // Below the ScrollView's threshold, so that a vertical drag moves the thumb and not the screen.
     minDistance: 2,
-    onUpdate: follow,
+    onBegin: () => setIsPressed(true),
+    onActivate: handleTouch,
+    onUpdate: handleTouch,
+    onFinalize: () => setIsPressed(false),
   });
-  const tap = useTapGesture({ enabled: !disabled, runOnJS: true, onActivate: follow });
-  const gesture = useCompetingGestures(drag, tap);
-  const thumb = colour && pointOf(colour, REACH);
+  const tap = useTapGesture({ enabled: !disabled, runOnJS: true, onActivate: handleTouch });
+  const gesture = useCompetingGestures(pan, tap);
 
-  const adjustable = adjustableProps({
+  const accessibilityProps = adjustableProps({
     label: t('light.wheel'),
     min: 0,
     max: 359,
@@ -52,22 +84,9 @@ export function ColourWheel({ colour, disabled, onChange }: ColourWheelProps) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View {...adjustable} className={twMerge('items-center justify-center self-center rounded-full bg-field', disabled && 'opacity-40')} style={{ width: SIZE, height: SIZE }}>
-        <View className="pointer-events-none absolute inset-0"><HueDisc size={SIZE} /></View>
-        {thumb && (
-          <View
-            className="pointer-events-none rounded-full border-4 border-white shadow-thumb"
-            style={{
-              width: THUMB,
-              height: THUMB,
-              backgroundColor: hueColour(colour),
-              transform: [
-                { translateX: thumb.x },
-                { translateY: thumb.y },
-              ],
-            }}
-          />
-        )}
+      <View {...accessibilityProps} className={twMerge('items-center justify-center self-center rounded-full bg-field', disabled && 'opacity-40')} style={{ width: WHEEL_SIZE, height: WHEEL_SIZE }}>
+        <View className="pointer-events-none absolute inset-0"><HueDisc size={WHEEL_SIZE} fullSaturationRadius={FULL_SATURATION_RADIUS} /></View>
+        {colour && <Thumb colour={colour} isPressed={isPressed} />}
       </View>
     </GestureDetector>
   );

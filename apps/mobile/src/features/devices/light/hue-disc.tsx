@@ -4,7 +4,7 @@ import { hueColour } from '@/components/art/light-colour';
 const RIM = [0, 60, 120, 180, 240, 300, 0].map(hue => hueColour({ hue, sat: 100 }));
 const WHITE = hueColour({ hue: 0, sat: 0 });
 
-export default function HueDisc({ size }: { size: number }) {
+export default function HueDisc({ size, fullSaturationRadius }: { size: number; fullSaturationRadius: number }) {
   const radius = size / 2;
   const centre = { x: radius, y: radius };
   return (
@@ -13,7 +13,7 @@ export default function HueDisc({ size }: { size: number }) {
         <SweepGradient c={centre} colors={RIM} />
       </Circle>
       <Circle c={centre} r={radius}>
-        <RadialGradient c={centre} r={radius} colors={[WHITE, `${WHITE}00`]} />
+        <RadialGradient c={centre} r={fullSaturationRadius} colors={[WHITE, `${WHITE}00`]} />
       </Circle>
     </Canvas>
   );

@@ -6,8 +6,8 @@ import { ScopedTheme } from 'uniwind';
 import { lightColour } from '@/components/art/light-colour';
 import { Pendant } from '@/components/art/pendant';
 import { Text, useThemeColour } from '@/components/ui';
-import { PowerDisc } from '../components/power-disc';
 import { useRoomName } from '../use-room-name';
+import { PowerDisc } from './power-disc';
 import { useTintName } from './use-tint-name';
 
 /** Dark in both themes, since a beam shows only against the dark. */
@@ -22,7 +22,7 @@ export function LightStage({ device, blocked }: DetailProps) {
     : t('percent', { value: level });
   return (
     <ScopedTheme theme="dark">
-      <View className="aspect-[1.55] min-h-48 w-full justify-end overflow-hidden rounded-3xl bg-card p-4">
+      <View className="aspect-[1.55] w-full justify-end overflow-hidden rounded-3xl bg-card p-4">
         <Pendant
           colour={blocked
             ? grey

@@ -118,7 +118,7 @@ function WhiteOrColour(props: LookControlsProps) {
   }));
   return (
     <>
-      <SegmentedControl label={t('light.kind')} options={options} value={view.tab} onChange={tab => setView({ tab, showing })} />
+      <SegmentedControl label={t('light.kind')} options={options} value={view.tab} disabled={props.disabled} onChange={tab => setView({ tab, showing })} />
       {view.tab === 'white'
         ? <WhiteControls {...props} />
         : <ColourControls {...props} />}

@@ -23,9 +23,9 @@ const CORNERS = [
   { name: 'sunset', icon: 'weather-sunset-down' },
 ] as const;
 
-type NaturalCurveProps = { today: NonNullable<Snapshot['today']>; range: Traits['ctRange'] };
+type NaturalCurveProps = { today: NonNullable<Snapshot['today']>; range: Traits['ctRange']; isEnabled: boolean };
 
-export function NaturalCurve({ today, range }: NaturalCurveProps) {
+export function NaturalCurve({ today, range, isEnabled }: NaturalCurveProps) {
   const { t } = useTranslation('devices');
   const id = useId();
   const { timeZone } = useHome();
@@ -58,7 +58,7 @@ export function NaturalCurve({ today, range }: NaturalCurveProps) {
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption">{t('natural.today')}</Text>
         <Text variant="caption" className="text-ink">
-          {t('natural.now', {
+          {t(isEnabled ? 'natural.now' : 'natural.nowIfEnabled', {
             kelvin: roundKelvin(kelvinAt(now)),
           })}
         </Text>

@@ -9,6 +9,7 @@ export function NaturalLightCard({ device, blocked }: DetailProps) {
   const { t } = useTranslation('devices');
   const today = useSnapshot(snapshot => snapshot.today);
   const { save, pending } = useDeviceChange(device);
+  const isEnabled = pending?.naturalLight ?? device.state.naturalLight;
   return (
     <RowGroup>
       <SwitchRow
@@ -16,11 +17,11 @@ export function NaturalLightCard({ device, blocked }: DetailProps) {
         tone="warning"
         label={t('natural.label')}
         detail={t('natural.hint')}
-        value={pending?.naturalLight ?? device.state.naturalLight}
+        value={isEnabled}
         disabled={blocked}
         onChange={naturalLight => save({ naturalLight })}
       />
-      {today && <NaturalCurve today={today} range={device.ctRange} />}
+      {today && <NaturalCurve today={today} range={device.ctRange} isEnabled={isEnabled} />}
     </RowGroup>
   );
 }

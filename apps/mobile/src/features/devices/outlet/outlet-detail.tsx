@@ -8,8 +8,36 @@ import { DeviceSettings } from '../components/device-settings';
 import { DeviceSummary } from '../components/device-summary';
 import { OffAfterRow } from '../components/off-after-row';
 import { PowerCutRow } from '../components/power-cut-row';
-import { PowerDisc } from '../components/power-disc';
 import { useDeviceChange } from '../use-device-change';
+import { useRoomName } from '../use-room-name';
+import { PowerPad } from './power-pad';
+
+function OutletSummary(props: DetailProps) {
+  const { device, blocked } = props;
+  const { on, watts } = device.state;
+  const { t } = useTranslation('devices');
+  const getRoomName = useRoomName();
+  const heading = watts === null
+    ? { headline: device.name }
+    : {
+        headline: t('watts', { value: Math.round(watts * 10) / 10 }),
+        caption: t(blocked ? 'outlet.lastReading' : 'outlet.currentReading'),
+      };
+  return (
+    <DeviceSummary
+      {...props}
+      {...heading}
+      active={on === true}
+      statistic={{
+        label: t('room.label'),
+        value: getRoomName(device),
+      }}
+    >
+      {device.protected && <Badge tone="info" icon="shield-check-outline" label={t('outlet.protected')} className="self-center" />}
+      <PowerPad {...props} />
+    </DeviceSummary>
+  );
+}
 
 export function OutletDetail(props: DetailProps) {
   const { device } = props;
@@ -17,31 +45,12 @@ export function OutletDetail(props: DetailProps) {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const { canSave, save, pending } = useDeviceChange(device);
-  const { on, watts } = device.state;
-  const meters = device.capabilities.includes('power');
-  const draw = {
-    label: t('outlet.draw'),
-    value: watts === null
-      ? t('unknown')
-      : t('watts', { value: Math.round(watts * 10) / 10 }),
-  };
-  const summary = (
-    <DeviceSummary
-      {...props}
-      headline={t(on ? 'on' : 'off')}
-      active={on === true}
-      statistics={meters
-        ? [draw]
-        : []}
-    >
-      <PowerDisc {...props} />
-      {device.protected && <Badge tone="info" icon="shield-check-outline" label={t('outlet.protected')} className="self-center" />}
-    </DeviceSummary>
-  );
   return (
-    <TwoPane first={summary}>
+    <TwoPane first={<OutletSummary {...props} />}>
       <RowGroup title={t('options')}>
-        {meters && <Row icon="chart-line" tone="success" label={t('outlet.usage')} detail={t('outlet.usageHint')} onPress={() => navigation.navigate('Power', { deviceId: device.id })} />}
+        {device.capabilities.includes('power') && (
+          <Row icon="chart-line" tone="success" label={t('outlet.usage')} detail={t('outlet.usageHint')} onPress={() => navigation.navigate('Power', { deviceId: device.id })} />
+        )}
         <OffAfterRow {...props} />
         <PowerCutRow {...props} />
         {isOwner && (

@@ -11,22 +11,22 @@ import { ACTION_ICONS } from './action-icons';
 import { pressName } from './press-name';
 import { usePresses } from './use-presses';
 
-type Job = Omit<RemoteButton, 'press'>;
+type Binding = Omit<RemoteButton, 'press'>;
 
-function Listening() {
+function ListeningPrompt() {
   const { t } = useTranslation('devices');
-  const colour = useThemeColour('voice');
+  const spinnerColour = useThemeColour('voice');
   return (
     <EmptyState icon="gesture-tap-button" tone="voice" title={t('remote.listening')} hint={t('remote.listeningHint')}>
-      <ActivityIndicator aria-hidden color={colour} />
+      <ActivityIndicator aria-hidden color={spinnerColour} />
     </EmptyState>
   );
 }
 
-function JobChoice({ job, hasTargets, onChange }: { job?: Job; hasTargets: boolean; onChange: (job: Job) => void }) {
+function BindingPicker({ binding, hasTargets, onChange }: { binding?: Binding; hasTargets: boolean; onChange: (binding: Binding) => void }) {
   const { t } = useTranslation('devices');
-  const [pickingScene, setPickingScene] = useState(false);
-  const scene = useSnapshot(snapshot => snapshot.scenes.find(({ id }) => id === job?.sceneId));
+  const [isScenePickerOpen, setIsScenePickerOpen] = useState(false);
+  const scene = useSnapshot(snapshot => snapshot.scenes.find(({ id }) => id === binding?.sceneId));
   return (
     <RowGroup footnote={hasTargets
       ? undefined
@@ -41,44 +41,46 @@ function JobChoice({ job, hasTargets, onChange }: { job?: Job; hasTargets: boole
           detail={action === 'scene'
             ? scene?.name
             : undefined}
-          selected={job?.action === action}
+          selected={binding?.action === action}
           onPress={() => (action === 'scene'
-            ? setPickingScene(true)
+            ? setIsScenePickerOpen(true)
             : onChange({ action, sceneId: null }))}
         />
       ))}
-      <ScenePickerSheet open={pickingScene} value={job?.sceneId} onPick={sceneId => onChange({ action: 'scene', sceneId })} onClose={() => setPickingScene(false)} />
+      <ScenePickerSheet open={isScenePickerOpen} value={binding?.sceneId} onPick={sceneId => onChange({ action: 'scene', sceneId })} onClose={() => setIsScenePickerOpen(false)} />
     </RowGroup>
   );
 }
 
 type ButtonSheetProps = { remote: Device; button?: RemoteButton; onClose: () => void };
 
-/** Changes `button`. Without one, it listens for the button that is to be set up. */
+/** Edits `button`. If it is undefined, a `press` report from `remote` selects the button. */
 export function ButtonSheet({ remote, button, onClose }: ButtonSheetProps) {
   const { t } = useTranslation(['devices', 'common']);
-  const heard = usePresses(remote.id);
-  const [chosenPress, setChosenPress] = useState(button?.press);
-  const [job, setJob] = useState<Job | undefined>(button);
+  const reportedPresses = usePresses(remote.id);
+  const [selectedPress, setSelectedPress] = useState(button?.press);
+  const [selectedBinding, setSelectedBinding] = useState<Binding>();
   const { save, pending, error } = useDeviceChange(remote, { onSuccess: onClose, inlineError: true });
-  const press = chosenPress ?? heard[0];
-  const others = remote.buttons.filter(other => other.press !== press);
+
+  const press = selectedPress ?? reportedPresses[0];
+  const binding = selectedBinding ?? remote.buttons.find(saved => saved.press === press);
+  const otherButtons = remote.buttons.filter(saved => saved.press !== press);
 
   const footer = press !== undefined && (
     <>
       <ErrorText message={error} />
       <Button
         label={t('common:save')}
-        disabled={!job}
+        disabled={!binding}
         loading={Boolean(pending)}
-        onPress={() => job && save({
+        onPress={() => binding && save({
           buttons: [
-            ...others,
-            { ...job, press },
+            ...otherButtons,
+            { ...binding, press },
           ],
         })}
       />
-      {button && <Button variant="danger" label={t('remote.reset')} disabled={Boolean(pending)} onPress={() => save({ buttons: others })} />}
+      {button && <Button variant="danger" label={t('remote.reset')} disabled={Boolean(pending)} onPress={() => save({ buttons: otherButtons })} />}
     </>
   );
   return (
@@ -89,16 +91,16 @@ export function ButtonSheet({ remote, button, onClose }: ButtonSheetProps) {
       footer={footer}
       onClose={onClose}
     >
-      {press === undefined && <Listening />}
+      {press === undefined && <ListeningPrompt />}
       {!button && press !== undefined && (
         <View aria-live="polite">
           <Text variant="secondary" className="px-1">{t('remote.heard')}</Text>
           <View className="flex-row flex-wrap gap-x-2">
-            {heard.map(name => <Chip key={name} label={pressName(name)} selected={name === press} onPress={() => setChosenPress(name)} />)}
+            {reportedPresses.map(name => <Chip key={name} label={pressName(name)} selected={name === press} onPress={() => setSelectedPress(name)} />)}
           </View>
         </View>
       )}
-      {press !== undefined && <JobChoice job={job} hasTargets={remote.targets.length > 0} onChange={setJob} />}
+      {press !== undefined && <BindingPicker binding={binding} hasTargets={remote.targets.length > 0} onChange={setSelectedBinding} />}
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ export function RemoteDetail(props: DetailProps) {
   const { device } = props;
   const { t } = useTranslation('devices');
   return (
-    <TwoPane first={<DeviceSummary {...props} headline={t('remote.headline', { count: device.targets.length })} statistics={[]} />}>
+    <TwoPane first={<DeviceSummary {...props} headline={t('remote.headline', { count: device.targets.length })} />}>
       <RemoteTargets device={device} />
       <RemoteButtons device={device} />
       <DeviceSettings {...props} />

@@ -1,43 +1,36 @@
 import type { DetailProps } from '../detail-props';
-import { MINUTE } from '@porchlight/contract/limits';
 import { useTranslation } from 'react-i18next';
 import { TwoPane } from '@/components/layout';
-import { formatInZone, useServerNow } from '@/lib/time';
-import { useHome } from '@/stores/home-store';
+import { useTimestampText } from '@/lib/time';
 import { DeviceSettings } from '../components/device-settings';
 import { DeviceSummary } from '../components/device-summary';
 
-export function SensorDetail(props: DetailProps) {
+function SensorSummary(props: DetailProps) {
   const { type, state } = props.device;
   const { t } = useTranslation('devices');
-  const { timeZone } = useHome();
-  const now = useServerNow(MINUTE);
-
-  const kind = type === 'motion'
+  const lastChange = useTimestampText(state.updatedAt) ?? t('unknown');
+  const sensorType = type === 'motion'
     ? 'motion'
     : 'contact';
-  const tripped = kind === 'motion'
+  const isActive = sensorType === 'motion'
     ? state.motion
     : state.contactOpen;
-  const dateOf = (instant: string | number) => formatInZone(instant, timeZone, 'YYYY-MM-DD');
-  const changedAt = formatInZone(state.updatedAt, timeZone, dateOf(state.updatedAt) === dateOf(now)
-    ? 'HH:mm'
-    : 'D MMM, HH:mm');
 
-  const summary = tripped === null
-    ? <DeviceSummary {...props} headline={t('sensor.waiting')} statistics={[]} />
-    : (
-        <DeviceSummary
-          {...props}
-          headline={t(`sensor.${kind}.${tripped ? 'tripped' : 'calm'}`)}
-          active={tripped}
-          statistics={[
-            {
-              label: t('sensor.lastChange'),
-              value: changedAt,
-            },
-          ]}
-        />
-      );
-  return <TwoPane first={summary}><DeviceSettings {...props} /></TwoPane>;
+  if (isActive === null)
+    return <DeviceSummary {...props} headline={t('sensor.waiting')} />;
+  return (
+    <DeviceSummary
+      {...props}
+      headline={t(`sensor.${sensorType}.${isActive ? 'active' : 'inactive'}`)}
+      active={isActive}
+      statistic={{
+        label: t('sensor.lastChange'),
+        value: lastChange,
+      }}
+    />
+  );
+}
+
+export function SensorDetail(props: DetailProps) {
+  return <TwoPane first={<SensorSummary {...props} />}><DeviceSettings {...props} /></TwoPane>;
 }
