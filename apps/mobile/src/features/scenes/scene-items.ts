@@ -1,33 +1,36 @@
 import type { Setting } from '@porchlight/contract/commands';
 import type { Device } from '@porchlight/contract/devices';
-import type { SceneItem } from '@porchlight/contract/scenes';
+import type { Scene, SceneItem } from '@porchlight/contract/scenes';
 import { clampKelvin, patchFromSetting } from '@porchlight/domain/device-state';
 import { KELVIN_STEP, sameColour } from '@/features/devices/light/named-tints';
 
-const OFF = {
-  on: false,
-  level: null,
-  hue: null,
-  sat: null,
-  ctKelvin: null,
-};
+function createOffItem(deviceId: string): SceneItem {
+  return {
+    deviceId,
+    on: false,
+    level: null,
+    hue: null,
+    sat: null,
+    ctKelvin: null,
+  };
+}
 
-/** A light as it is now, or as it would be if switched to `on`. Of a light that is off, a scene keeps only that. */
+/** The light's current state as a scene item. `on` overrides its on/off state. */
 export function captureItem({ id, state }: Device, on = state.on === true): SceneItem {
   if (!on)
-    return { deviceId: id, ...OFF };
-  const tint = state.hue !== null && state.sat !== null
+    return createOffItem(id);
+  const colourFields = state.hue !== null && state.sat !== null
     ? { hue: state.hue, sat: state.sat, ctKelvin: null }
     : { hue: null, sat: null, ctKelvin: state.ctKelvin };
   return {
     deviceId: id,
     on,
     level: state.level,
-    ...tint,
+    ...colourFields,
   };
 }
 
-export function withSetting(item: SceneItem, setting: Setting, light: Device): SceneItem {
+export function applySetting(item: SceneItem, setting: Setting, light: Device): SceneItem {
   const { on, level, hue, sat, ctKelvin } = {
     ...item,
     ...patchFromSetting(setting, light.ctRange),
@@ -42,29 +45,35 @@ export function withSetting(item: SceneItem, setting: Setting, light: Device): S
   };
 }
 
-/** Keeps the item's look while it is off, so that switching twice loses nothing. One without a look takes the light's. */
-export function switched(item: SceneItem, on: boolean, light: Device): SceneItem {
-  const hasLook = item.level !== null || item.hue !== null || item.ctKelvin !== null;
-  return hasLook
+/** Keeps level and colour, so that switching off and on loses nothing. An item with neither takes those of `light`. */
+export function switchItem(item: SceneItem, on: boolean, light: Device): SceneItem {
+  const hasSettings = item.level !== null || item.hue !== null || item.ctKelvin !== null;
+  return hasSettings
     ? { ...item, on }
     : captureItem(light, on);
 }
 
-export function toSaved(item: SceneItem): SceneItem {
-  return item.on
-    ? item
-    : {
-        ...item,
-        ...OFF,
-      };
+/** Drops the items whose light is not in `lights`, and clears the level and colour of those that are off. */
+export function normaliseItems(items: SceneItem[], lights: Device[]): SceneItem[] {
+  return items
+    .filter(item => lights.some(light => light.id === item.deviceId))
+    .map(item => (item.on
+      ? item
+      : createOffItem(item.deviceId)));
 }
 
-/** Whether a light looks as the scene wants it, as nearly as its bulb can. */
-export function isShowing({ on, level, hue, sat, ctKelvin }: SceneItem, { state, ctRange, online }: Device): boolean {
+/** Ignores the settings that the light does not support, and tolerates its rounding. */
+function matchesItem({ state, capabilities, ctRange, online }: Device, { on, level, hue, sat, ctKelvin }: SceneItem): boolean {
   if (!online || state.on !== on)
     return false;
-  const rightLevel = level === null || level === state.level;
-  const rightColour = hue === null || (state.hue !== null && sameColour({ hue, sat: sat ?? 0 }, { hue: state.hue, sat: state.sat ?? 0 }));
-  const rightWhite = ctKelvin === null || Math.abs(clampKelvin(ctKelvin, ctRange) - (state.ctKelvin ?? 0)) < KELVIN_STEP;
-  return !on || (rightLevel && rightColour && rightWhite);
+  const matchesLevel = level === null || !capabilities.includes('level') || level === state.level;
+  const matchesColour = hue === null || !capabilities.includes('color')
+    || (state.hue !== null && sameColour({ hue, sat: sat ?? 0 }, { hue: state.hue, sat: state.sat ?? 0 }));
+  const matchesKelvin = ctKelvin === null || !capabilities.includes('ct')
+    || Math.abs(clampKelvin(ctKelvin, ctRange) - (state.ctKelvin ?? 0)) < KELVIN_STEP;
+  return !on || (matchesLevel && matchesColour && matchesKelvin);
+}
+
+export function isSceneActive({ items }: Scene, devices: Device[]): boolean {
+  return items.length > 0 && items.every(item => devices.some(device => device.id === item.deviceId && matchesItem(device, item)));
 }

@@ -26,6 +26,7 @@ export function ScenesScreen() {
         )}
         <Grid
           items={scenes}
+          maxColumns={4}
           renderItem={scene => (
             <SceneCard
               scene={scene}

@@ -8,7 +8,7 @@ import { isAdjustable } from '@/features/devices/light/is-adjustable';
 import { LookControls } from '@/features/devices/light/look-controls';
 import { useTintName } from '@/features/devices/light/use-tint-name';
 import { useRoomName } from '@/features/devices/use-room-name';
-import { switched, withSetting } from '../scene-items';
+import { applySetting, switchItem } from '../scene-items';
 
 type SceneLightCardProps = {
   light: Device;
@@ -45,11 +45,11 @@ export function SceneLightCard({ light, item, expanded, onExpand, onChange }: Sc
           </View>
           {adjustable && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} colour="outline" />}
         </Touchable>
-        <Switch label={light.name} value={item.on} onChange={on => onChange(switched(item, on, light))} />
+        <Switch label={light.name} value={item.on} onChange={on => onChange(switchItem(item, on, light))} />
       </View>
       {adjustable && expanded && (
         <View className="border-t border-line py-4">
-          <LookControls traits={light} look={item} onSet={setting => onChange(withSetting(item, setting, light))} />
+          <LookControls traits={light} look={item} onSet={setting => onChange(applySetting(item, setting, light))} />
         </View>
       )}
     </Card>
