@@ -1,5 +1,7 @@
+import { hubRoutes } from '@porchlight/contract/hubs';
 import { TIMINGS } from '@porchlight/contract/limits';
 import { sceneRoutes } from '@porchlight/contract/scenes';
+import { setUpHome } from '@porchlight/dev/homes';
 import { expectAccessible } from './support/accessibility';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
@@ -98,4 +100,20 @@ test('a replacement bulb takes over the old one\'s name and scenes', async ({ pa
   await hub.settled();
   await owner.command({ sceneId: scene.id });
   expect(newBulb.state).toMatchObject({ on: true, level: 30 });
+});
+
+test('a device that joins a replacement hub keeps its name', async ({ page, stack, openAs }) => {
+  const { owner, devices } = await setUpHome(stack, {
+    devices: { Lamp: 'light' },
+  });
+  await owner.call(hubRoutes.remove);
+  const { hub: newHub } = await setUpHome(stack, { owner });
+  await openAs(owner);
+  await expect(page.getByRole('switch', { name: 'Lamp' })).toContainText('Offline');
+  await page.getByRole('button', { name: 'Add device' }).click();
+  newHub.house.add('light', { ieee: devices.Lamp.zigbeeIeee });
+
+  await expect(page.getByText('Back in its place')).toBeVisible();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('switch', { name: 'Lamp' })).not.toContainText('Offline');
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { roomRoutes } from '@porchlight/contract/rooms';
+import { setUpHome } from '@porchlight/dev/homes';
 import { expectAccessible } from './support/accessibility';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
@@ -104,4 +105,18 @@ test('the cached Home appears before any response from the server', async ({ pag
   server.isStalled = true;
   await page.reload();
   await expect(page.getByRole('switch', { name: 'Lamp', disabled: true })).toBeVisible();
+});
+
+test('without a cache, Home loads by itself once the server is back', async ({ page, stack, openAs, guard }) => {
+  guard.allow(/ERR_CONNECTION_REFUSED/);
+  const { owner } = await setUpHome(stack, {
+    devices: { Lamp: 'light' },
+  });
+  await stack.stopServer();
+  await openAs(owner);
+  await expect(page.getByText('Could not load your home')).toBeVisible();
+  await expectAccessible(page);
+
+  await stack.startServer();
+  await expect(page.getByRole('switch', { name: 'Lamp' })).toBeEnabled();
 });

@@ -37,3 +37,14 @@ it('states the device limit when the hub is full', async () => {
   await act(() => emitMessage('pairing:news', { ieee: '0123456789abcdef', status: 'full', product: 'Colour bulb' }));
   expect(screen.getByText(/at most 100 devices/)).toBeOnTheScreen();
 });
+
+it('keeps the joined devices listed after pairing ends', async () => {
+  mockResponse('GET /home', buildSnapshot({
+    devices: [
+      buildDevice('light', { name: 'Colour bulb' }),
+    ],
+  }));
+  await act(() => emitMessage('home:changed', { homeId: hub.homeId }));
+  expect(await screen.findByRole('button', { name: 'Search again' })).toBeOnTheScreen();
+  expect(screen.getByText('Colour bulb')).toBeOnTheScreen();
+});

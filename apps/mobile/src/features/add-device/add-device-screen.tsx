@@ -14,17 +14,19 @@ export function AddDeviceScreen({ navigation, route }: ScreenProps<'AddDevice'>)
   const oldDevice = useDevice(route.params?.replaceDeviceId);
   const { joinedDevices, rejoinedDevices, joinStatuses } = usePairingResults();
   const hasDevices = joinedDevices.length + rejoinedDevices.length > 0;
+  const hasResults = hasDevices || joinStatuses.length > 0;
   return (
     <Screen title={t(oldDevice ? 'replace.title' : 'title')}>
       <ScreenBody>
         <ConnectionBanner />
         <PairingStatus
           hasDevices={hasDevices}
+          hasResults={hasResults}
           hint={oldDevice
             ? t('replace.hint', { name: oldDevice.name })
             : t('searching.hint')}
         />
-        {(hasDevices || joinStatuses.length > 0) && (
+        {hasResults && (
           <Section title={t('found')}>
             {joinedDevices.map(device => <JoinedDeviceCard key={device.id} device={device} oldDevice={oldDevice} />)}
             {rejoinedDevices.map(device => <RejoinedDeviceCard key={device.id} device={device} />)}

@@ -1,5 +1,4 @@
 import type { Device } from '@porchlight/contract/devices';
-import { MINUTE, SECOND } from '@porchlight/contract/limits';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +6,8 @@ import { twMerge } from 'tailwind-merge';
 import { DevicePicture } from '@/components/art/device-picture';
 import { lightColour } from '@/components/art/light-colour';
 import { Badge, Icon, Text, useIsDark, useThemeColour } from '@/components/ui';
-import { useServerNow } from '@/lib/time';
-
-const LOW_BATTERY = 15;
+import { hasLowBattery } from '@/features/devices/has-low-battery';
+import { useMinutesUntil } from '@/features/devices/use-minutes-until';
 
 function Glow({ device }: { device: Device }) {
   const accent = useThemeColour('accent');
@@ -36,21 +34,17 @@ function Glow({ device }: { device: Device }) {
 
 function TimeLeft({ until }: { until: string }) {
   const { t } = useTranslation('home');
-  // Less a moment, so that a slightly early clock never shows 16 min for 15.
-  const left = Math.max(1, Math.ceil((Date.parse(until) - useServerNow(SECOND) - 3 * SECOND) / MINUTE));
+  const remainingMinutes = useMinutesUntil(until);
+  const text = remainingMinutes > 60
+    ? t('tile.offInHours', {
+        hours: Math.floor(remainingMinutes / 60),
+        minutes: remainingMinutes % 60,
+      })
+    : t('tile.offInMinutes', { minutes: remainingMinutes });
   return (
     <View className="flex-row items-center gap-1">
       <Icon name="timer-outline" size={13} colour="accent-ink" />
-      <Text variant="caption" className="shrink text-accent-ink">
-        {t(left > 60
-          ? 'tile.offInHours'
-          : 'tile.offInMinutes', {
-          hours: Math.floor(left / 60),
-          minutes: left > 60
-            ? left % 60
-            : left,
-        })}
-      </Text>
+      <Text variant="caption" className="shrink text-accent-ink">{text}</Text>
     </View>
   );
 }
@@ -58,7 +52,7 @@ function TimeLeft({ until }: { until: string }) {
 function Corner({ device, lit }: { device: Device; lit: boolean }) {
   const { t } = useTranslation('home');
   if (!device.online)
-    return <Badge label={t('tile.offline')} />;
+    return <Badge label={t('tile.offline')} className="bg-card" />;
   if (device.capabilities.includes('onoff')) {
     return (
       <View className={twMerge('size-9 items-center justify-center rounded-full bg-wash', lit && 'bg-accent')}>
@@ -66,7 +60,7 @@ function Corner({ device, lit }: { device: Device; lit: boolean }) {
       </View>
     );
   }
-  return device.battery !== null && device.battery <= LOW_BATTERY && <Badge tone="danger" icon="battery-alert-variant-outline" label={t('tile.lowBattery')} />;
+  return hasLowBattery(device) && <Badge tone="danger" icon="battery-alert-variant-outline" label={t('tile.lowBattery')} />;
 }
 
 type TileFaceProps = { device: Device; status: string; greyed: boolean };
