@@ -9,7 +9,6 @@ export const PAINT = {
   ironLight: '#52525b',
   lime: '#a3e635',
   limeLight: '#ecfccb',
-  limeDark: '#65a30d',
   amber: '#f59e0b',
   dusk: '#2a2140',
   night: '#09090b',

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { GRID_GAP, useColumns, useIsTwoPane } from './use-content-frame';
 
-type GridProps<Item> = { items: readonly Item[]; maxColumns?: number; renderItem: (item: Item) => ReactNode };
+type GridProps<Item> = { items: readonly Item[]; renderItem: (item: Item) => ReactNode };
 
-export function Grid<Item extends { id: string }>({ items, maxColumns = Infinity, renderItem }: GridProps<Item>) {
-  const columnCount = Math.min(useColumns(), maxColumns);
+export function Grid<Item extends { id: string }>({ items, renderItem }: GridProps<Item>) {
+  const columnCount = useColumns();
   // Rounded down, because widths that sum to over 100 % wrap the last cell.
   const widthPercent = Math.floor(10_000 / columnCount) / 100;
   return (

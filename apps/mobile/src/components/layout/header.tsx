@@ -24,7 +24,9 @@ export function Header({ title, left, right }: HeaderProps) {
           ? <BackButton />
           : left}
       </View>
-      <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.5} className="max-w-[64%] text-center">{title}</Text>
+      <View className="max-w-[64%] shrink">
+        <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.5} className="text-center">{title}</Text>
+      </View>
       <View className="min-w-11 flex-1 flex-row justify-end gap-2">{right}</View>
     </View>
   );

@@ -1,4 +1,4 @@
 export { Grid, TwoPane } from './grid';
 export { Screen, ScreenBody, ScreenFooter } from './screen';
 export { ScreenIntro } from './screen-intro';
-export { GRID_GAP, useColumns, useContentFrame, useContentPadding, useIsTwoPane } from './use-content-frame';
+export { GRID_GAP, useColumns, useContentPadding, useIsTwoPane } from './use-content-frame';

@@ -17,7 +17,7 @@ export { Slider } from './slider';
 export { Stepper } from './stepper';
 export { Switch } from './switch';
 export { Text } from './text';
-export { ErrorText, FieldError, FormTextField, TextField } from './text-field';
+export { ErrorText, FieldError, FormTextField } from './text-field';
 export { toast } from './toast';
 export { Touchable } from './touchable';
 export { useDiscardGuard } from './use-discard-guard';

@@ -5,6 +5,8 @@ import { MultiPickSheet } from '@/components/ui';
 import { useSnapshot } from '@/stores/home-store';
 import { useRoomName } from '../use-room-name';
 
+const collator = new Intl.Collator(undefined, { numeric: true });
+
 type DevicePickerSheetProps = {
   open?: boolean;
   title: string;
@@ -26,7 +28,7 @@ function OpenDevicePicker({ types, ...sheet }: DevicePickerSheetProps) {
       detail: roomName(device),
       leading: <DevicePicture type={device.type} state={device.state} size={36} />,
     }))
-    .sort((one, other) => one.detail.localeCompare(other.detail) || one.label.localeCompare(other.label));
+    .sort((first, second) => collator.compare(first.detail, second.detail) || collator.compare(first.label, second.label));
   return <MultiPickSheet {...sheet} options={options} emptyText={t('picker.empty')} />;
 }
 

@@ -8,7 +8,7 @@ import { Badge, Card, Text } from '@/components/ui';
 import { hasLowBattery } from '../has-low-battery';
 
 type Statistic = { label: string; value: string };
-type DeviceSummaryProps = DetailProps & { headline: string; caption?: string; active?: boolean; statistic?: Statistic; children?: ReactNode };
+type DeviceSummaryProps = DetailProps & { headline?: string; caption?: string; active?: boolean; statistic?: Statistic; children?: ReactNode };
 
 /** The device's picture and state, above a row of `statistic`, battery level and connection status. */
 export function DeviceSummary({ device, blocked, headline, caption, active, statistic, children }: DeviceSummaryProps) {
@@ -40,10 +40,12 @@ export function DeviceSummary({ device, blocked, headline, caption, active, stat
       <View className={twMerge('size-28 items-center justify-center rounded-full bg-field', active && activeBackground, blocked && 'bg-field opacity-40')}>
         <DevicePicture type={device.type} state={device.state} size={80} />
       </View>
-      <View accessible>
-        <Text variant={caption ? 'display' : 'headline'} className={twMerge('text-center tabular-nums', blocked && 'text-muted')}>{headline}</Text>
-        {Boolean(caption) && <Text variant="secondary" className="text-center">{caption}</Text>}
-      </View>
+      {headline !== undefined && (
+        <View accessible>
+          <Text variant={caption ? 'display' : 'headline'} className={twMerge('text-center tabular-nums', blocked && 'text-muted')}>{headline}</Text>
+          {Boolean(caption) && <Text variant="secondary" className="text-center">{caption}</Text>}
+        </View>
+      )}
       {hasLowBattery(device) && <Badge tone="warning" icon="battery-alert-variant-outline" label={t('lowBattery')} className="self-center" />}
       {children}
       <View className="flex-row self-stretch border-t border-line pt-4">

@@ -17,16 +17,15 @@ function OutletSummary(props: DetailProps) {
   const { on, watts } = device.state;
   const { t } = useTranslation('devices');
   const getRoomName = useRoomName();
-  const heading = watts === null
-    ? { headline: device.name }
-    : {
-        headline: t('watts', { value: Math.round(watts * 10) / 10 }),
-        caption: t(blocked ? 'outlet.lastReading' : 'outlet.currentReading'),
-      };
+  const wattsText = watts === null
+    ? undefined
+    : t('watts', { value: Math.round(watts * 10) / 10 });
+  const caption = t(blocked ? 'outlet.lastReading' : 'outlet.currentReading');
   return (
     <DeviceSummary
       {...props}
-      {...heading}
+      headline={wattsText}
+      caption={caption}
       active={on === true}
       statistic={{
         label: t('room.label'),

@@ -2,22 +2,15 @@ import type { DetailProps } from '../detail-props';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { Icon, Text, Touchable } from '@/components/ui';
-import { sendSetting } from '@/lib/commands/send';
+import { Icon, Text } from '@/components/ui';
+import { PowerSwitch } from '../components/power-switch';
 
 export function PowerPad({ device, blocked }: DetailProps) {
   const { t } = useTranslation('devices');
   const isOn = device.state.on === true;
   const isHighlighted = isOn && !blocked;
   return (
-    <Touchable
-      role="switch"
-      aria-label={t('power')}
-      aria-checked={isOn}
-      disabled={blocked}
-      className={twMerge('min-h-20 flex-row items-center gap-3 self-stretch rounded-2xl bg-field py-3 pr-3 pl-5', isHighlighted && 'bg-accent', blocked && 'opacity-50')}
-      onPress={() => sendSetting(device, { cluster: 'onoff', value: !isOn })}
-    >
+    <PowerSwitch device={device} blocked={blocked} className="min-h-20 flex-row items-center gap-3 self-stretch rounded-2xl bg-field py-3 pr-3 pl-5">
       <View className="flex-1">
         <Text variant="section" className={twMerge(isHighlighted && 'text-on-accent')}>{t(isOn ? 'on' : 'off')}</Text>
         {!blocked && <Text variant="secondary" className={twMerge(isHighlighted && 'text-on-accent')}>{t(isOn ? 'outlet.switchOffHint' : 'outlet.switchOnHint')}</Text>}
@@ -25,6 +18,6 @@ export function PowerPad({ device, blocked }: DetailProps) {
       <View className={twMerge('size-14 items-center justify-center rounded-full bg-wash', isHighlighted && 'bg-on-accent')}>
         <Icon name="power" size={28} colour={isHighlighted ? 'accent' : 'ink'} />
       </View>
-    </Touchable>
+    </PowerSwitch>
   );
 }
