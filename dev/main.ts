@@ -3,6 +3,8 @@ import process from 'node:process';
 import { ensureDevDatabase } from './database';
 import { readOptions } from './options';
 
+const PARENT_POLL_INTERVAL_MS = 500;
+
 const cleanups: (() => unknown)[] = [];
 let isShuttingDown = false;
 
@@ -19,6 +21,13 @@ async function shutDown(error?: Error): Promise<void> {
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => shutDown());
+
+// A signal sent to npm alone ends the shell between npm and this process, and is not forwarded.
+const parentPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentPid)
+    void shutDown();
+}, PARENT_POLL_INTERVAL_MS);
 
 try {
   const options = await readOptions();
