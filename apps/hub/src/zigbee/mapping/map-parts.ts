@@ -18,10 +18,10 @@ const ALARMS = [
   'carbon_monoxide',
   'water_leak',
 ];
-/** Matches the descriptions of locks that expose actions but no `lock`. */
-const LOCK_DESCRIPTION = /\bdoor lock\b/i;
+/** Matches the descriptions of locks that expose actions or a switch, but no `lock`. */
+const LOCK_DESCRIPTION = /\b(?:door|digital|gas) lock\b/i;
 /** These expose the same bare switch as a plug, and "everything on" must not reach them. */
-const NO_OUTLET = /\b(?:[vw]alves?|irrigation|watering|water timer|siren)\b/i;
+const NO_OUTLET = /\b(?:[vw]alves?|irrigation|watering|water timer|siren|curtain switch)\b/i;
 const USUAL_MIREDS = { min: 153, max: 500 };
 
 function miredsOf(features: Expose[], endpoint: Models.Endpoint): Range {
@@ -36,6 +36,12 @@ function miredsOf(features: Expose[], endpoint: Models.Endpoint): Range {
         max: clamp(max, listed),
       }
     : listed;
+}
+
+/** Some definitions expose one endpoint's standard load twice: with an endpoint name, and without. */
+function isDuplicateLoad({ type, endpoint, fields: { on } }: Found, loads: Found[]): boolean {
+  return Boolean(on?.readable && !on.endpointName)
+    && loads.some(other => other.type === type && other.endpoint === endpoint && other.fields.on?.readable && other.fields.on.endpointName);
 }
 
 function findLoads(exposes: Expose[], types: string[], findEndpoint: FindEndpoint): Found[] {
@@ -76,7 +82,7 @@ function findLoads(exposes: Expose[], types: string[], findEndpoint: FindEndpoin
       },
     });
   }
-  return loads;
+  return loads.filter(load => !isDuplicateLoad(load, loads));
 }
 
 function findSensors(exposes: Expose[], findEndpoint: FindEndpoint, device: Models.Device): Found[] {

@@ -51,9 +51,8 @@ function stepsOf({ fields }: Part, { on, level, color, ctKelvin, powerOn }: Chan
   return steps;
 }
 
-function converterOf({ definition }: Node, { key, endpointName }: Field): Tz.Converter | undefined {
-  const serves = ({ endpoints }: Tz.Converter): boolean => !endpoints || !endpointName || endpoints.includes(endpointName);
-  return definition.toZigbee.find(converter => (converter.key?.includes(key) ?? true) && serves(converter));
+function findConverter({ definition }: Node, { key, endpointName = 'default' }: Field): Tz.Converter | undefined {
+  return definition.toZigbee.find(converter => (converter.key?.includes(key) ?? true) && (converter.endpoints?.includes(endpointName) ?? true));
 }
 
 function endpointOf({ device, part }: Target): Models.Endpoint {
@@ -95,7 +94,7 @@ export async function sendChange(target: Target, change: Change): Promise<void> 
   const steps = stepsOf(part, change).map(({ field, value }) => ({
     field,
     value,
-    converter: converterOf(node, field),
+    converter: findConverter(node, field),
   }));
   const done = new Set<Field>();
   for (const { field, value, converter } of steps) {
@@ -128,5 +127,5 @@ export async function sendChange(target: Target, change: Change): Promise<void> 
 
 /** The answer arrives like any other frame. */
 export async function requestField(target: Target, field: Field): Promise<void> {
-  await converterOf(target.node, field)?.convertGet?.(endpointOf(target), field.key, buildMeta(target, field, {}));
+  await findConverter(target.node, field)?.convertGet?.(endpointOf(target), field.key, buildMeta(target, field, {}));
 }

@@ -10,6 +10,24 @@ type Frame = Parameters<Definition['fromZigbee'][number]['convert']>[1];
 /** The default of two places would hide a small load's hourly use. */
 const PRECISION = { energy_precision: 3 };
 
+/**
+ * Some definitions publish a load's state with an endpoint suffix that its expose lacks, or the reverse.
+ * Copies such values to the exposed property of the only load on `endpointId`.
+ */
+function copyToExposedProperties({ definition, parts }: Node, endpointId: number, values: Values): void {
+  const [load, ...otherLoads] = parts.filter(part => part.endpointId === endpointId && part.fields.on);
+  if (!definition.endpoint || !load || otherLoads.length > 0)
+    return;
+  for (const name of ['on', 'level'] as const) {
+    const field = load.fields[name];
+    const alias = field?.endpointName
+      ? field.key
+      : `${field?.key}_${endpointId}`;
+    if (field?.readable && alias in values && !parts.some(part => part.fields[name]?.property === alias))
+      values[field.property] ??= values[alias];
+  }
+}
+
 /** Publishes in the same tick wherever the converters allow, so that a rule's command is the next frame on the air. */
 export function convertFrame(node: Node, message: Events.MessagePayload, onError: (error: unknown) => void): void {
   const { definition, device, state } = node;
@@ -22,6 +40,7 @@ export function convertFrame(node: Node, message: Events.MessagePayload, onError
     if (!values)
       return;
     postProcessConvertedFromZigbeeMessage(definition, values, PRECISION, device);
+    copyToExposedProperties(node, message.endpoint.ID, values);
     node.publish(values);
   };
   const merged: Values = {};
