@@ -22,13 +22,16 @@ export function createRegistry({ store, events }: Pick<HubContext, 'store' | 'ev
   const nodes = store.collection<RadioNode>('nodes');
   const states = store.collection<KnownState>('states');
   const devices = new Map<string, Device>();
+  const devicesByIeee = new Map<string, readonly Device[]>();
 
-  function index(node: RadioNode): void {
-    for (const traits of node.endpoints) {
+  function indexNode(node: RadioNode): void {
+    const nodeDevices = node.endpoints.map((traits) => {
       const address = { ieee: node.ieee, endpoint: traits.endpoint };
       const key = addressKey(address);
-      devices.set(key, Object.assign(devices.get(key) ?? { key, address, state: states.get(key) ?? {} }, { node, traits }));
-    }
+      return Object.assign(devices.get(key) ?? { key, address, state: states.get(key) ?? {} }, { node, traits });
+    });
+    nodeDevices.forEach(device => devices.set(device.key, device));
+    devicesByIeee.set(node.ieee, nodeDevices);
   }
 
   function forget(device: Device): void {
@@ -38,8 +41,8 @@ export function createRegistry({ store, events }: Pick<HubContext, 'store' | 'ev
   }
 
   const at = (address: Address): Device | undefined => devices.get(addressKey(address));
-  const of = (ieee: string): Device[] => nodes.get(ieee)?.endpoints.flatMap(({ endpoint }) => at({ ieee, endpoint }) ?? []) ?? [];
-  nodes.forEach(index);
+  const of = (ieee: string): readonly Device[] => devicesByIeee.get(ieee) ?? [];
+  nodes.forEach(indexNode);
 
   return {
     at,
@@ -49,10 +52,11 @@ export function createRegistry({ store, events }: Pick<HubContext, 'store' | 'ev
     put(node: RadioNode): void {
       of(node.ieee).filter(({ address }) => !node.endpoints.some(({ endpoint }) => endpoint === address.endpoint)).forEach(forget);
       nodes.set(node.ieee, node);
-      index(node);
+      indexNode(node);
     },
     remove(ieee: string): void {
       of(ieee).forEach(forget);
+      devicesByIeee.delete(ieee);
       nodes.delete(ieee);
     },
     saveState: (device: Device): void => void states.set(device.key, device.state),

@@ -3,8 +3,9 @@ import type { Database } from 'libsql';
 import type { Log } from '../log';
 import { EventEmitter } from 'node:events';
 
-// Long enough for a scene's frames to leave first, and for their reports to share one write.
-const WRITE_DELAY = 20;
+// A commit blocks the event loop, so it is debounced: a scene's frames leave first, and their reports share one write.
+const WRITE_DEBOUNCE_MS = 20;
+const MAX_WRITE_DELAY_MS = 100;
 const RETRY_DELAY = 5000;
 
 /** `write` may be rolled back, so a part lets go of its changes only in `written`. */
@@ -18,6 +19,7 @@ export function createWriter(db: Database, log: Log) {
   const events = new EventEmitter<{ flushed: [] }>();
   const commitCallbacks: (() => void)[] = [];
   let timer: NodeJS.Timeout | undefined;
+  let firstChangeAt = 0;
   let retry: NodeJS.Timeout | undefined;
 
   function commit(): void {
@@ -66,12 +68,18 @@ export function createWriter(db: Database, log: Log) {
     },
     add: (part: Part): void => void parts.push(part),
     schedule(): void {
-      timer ??= setTimeout(() => {
+      if (timer) {
+        if (performance.now() + WRITE_DEBOUNCE_MS - firstChangeAt <= MAX_WRITE_DELAY_MS)
+          timer.refresh();
+        return;
+      }
+      firstChangeAt = performance.now();
+      timer = setTimeout(() => {
         timer = undefined;
         if (!retry)
           flush();
         events.emit('flushed');
-      }, WRITE_DELAY);
+      }, WRITE_DEBOUNCE_MS);
     },
     close(): void {
       flush();
