@@ -1,5 +1,6 @@
 // The application framework: the stick's endpoints, and ZCL frames on their way out.
 import type { Buffer } from 'node:buffer';
+import type { Delivery } from '../air-types';
 import type { Handlers } from './commands';
 import type { StickState } from './stick-state';
 import { Af, Status } from './commands';
@@ -35,12 +36,13 @@ export function applicationHandlers(stick: StickState): Handlers {
         cluster: data.readUInt16LE(4),
         data: data.subarray(10),
       };
-      stick.air.unicast(data.readUInt16LE(0), message, delivery =>
-        stick.indicate(Af.dataConfirm, [
-          CONFIRMATIONS[delivery],
-          data.readUInt8(3),
-          data.readUInt8(6),
-        ]));
+      const sendConfirmation = (delivery: Delivery): void => stick.indicate(Af.dataConfirm, [
+        CONFIRMATIONS[delivery],
+        data.readUInt8(3),
+        data.readUInt8(6),
+      ]);
+      // As on a real coordinator, the response is written before the frame is transmitted.
+      queueMicrotask(() => stick.air.unicast(data.readUInt16LE(0), message, sendConfirmation));
       return [Status.ok];
     },
     [Af.dataRequestExt](data) {
