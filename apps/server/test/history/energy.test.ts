@@ -6,6 +6,7 @@ import { setUpHome } from '@porchlight/dev/homes';
 import { startStack } from '@porchlight/dev/stack';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { storeSamples } from '../../src/features/energy/store-samples';
 
 async function setUpOutlet(now: string, timeZone = 'Europe/Amsterdam') {
   const stack = await startStack({
@@ -169,4 +170,27 @@ it('returns no samples of another home', async () => {
     query: { deviceId: outlet.id },
   })).samples).toEqual([]);
   expect((await neighbour.call(energyRoutes.summary)).outlets).toEqual([]);
+});
+
+it('keeps an hour\'s total when a restored hub reports a lower one', async () => {
+  const { stack, owner, outlet } = await setUpOutlet('2027-01-20T12:00:00Z');
+  const hour = {
+    type: 'energy',
+    ieee: outlet.zigbeeIeee,
+    endpoint: outlet.endpoint,
+    deviceId: outlet.id,
+    hourStart: '2027-01-20T08:00:00Z',
+  } as const;
+
+  for (const kwh of [0.5, 0.1]) {
+    await storeSamples(stack.db, [
+      { ...hour, kwh },
+    ]);
+  }
+
+  expect((await owner.call(energyRoutes.list, {
+    query: { to: '2027-01-20T09:00:00Z' },
+  })).samples).toMatchObject([
+    { kwh: 0.5 },
+  ]);
 });

@@ -5,7 +5,7 @@ import { energySamples } from './tables';
 
 export type HourTotal = EntryOf<'energy'> & { deviceId: string };
 
-/** Each is its hour's total so far, so the last one for an hour stands. */
+/** Each is its hour's running total. A restored or replaced hub restarts that total, so a stored value never decreases. */
 export async function storeSamples(tx: Queries, totals: HourTotal[]): Promise<void> {
   const latest = new Map(totals.map(total => [`${total.deviceId}/${Date.parse(total.hourStart)}`, total]));
   await tx
@@ -17,7 +17,7 @@ export async function storeSamples(tx: Queries, totals: HourTotal[]): Promise<vo
     })))
     .onConflictDoUpdate({
       target: [energySamples.deviceId, energySamples.hourStart],
-      set: { kwh: sql`excluded.kwh` },
+      set: { kwh: sql`greatest(${energySamples.kwh}, excluded.kwh)` },
     });
 }
 
