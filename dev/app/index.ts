@@ -4,6 +4,7 @@ import { createApp } from '@/create-app';
 import { configuredServerUrl } from '@/lib/configured-server-url';
 import { secureTokenStore } from '@/lib/secure-token-store';
 import { browserTokenStore } from './browser-token-store';
+import { localPushService } from './local-push-service';
 import './global.css';
 
 const inBrowser = Platform.OS === 'web';
@@ -21,4 +22,5 @@ if (inBrowser) {
 registerRootComponent(createApp({
   serverUrl: PORCHLIGHT_SERVER_URL ?? configuredServerUrl(),
   tokenStore: inBrowser ? browserTokenStore : secureTokenStore,
+  push: localPushService,
 }));

@@ -6,6 +6,8 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import process from 'node:process';
+import { energyRoutes } from '@porchlight/contract/energy';
+import { eventRoutes } from '@porchlight/contract/events';
 import { SECOND } from '@porchlight/contract/limits';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createThrowawayDatabase } from '../database';
@@ -159,6 +161,18 @@ describe('with a valid configuration', () => {
       await expect.poll(() => findDevice(owner, 'Hall light')).toMatchObject({
         state: { on: true },
       });
+    });
+
+    it('seeds a month of events and energy', async () => {
+      const owner = await devCommand.signInAs('Owner');
+
+      const { days, outlets } = await owner.call(energyRoutes.summary);
+      const { events } = await owner.call(eventRoutes.list, {
+        query: { before: days[0].end },
+      });
+
+      expect(outlets.map(outlet => outlet.days.slice(0, -1).includes(null))).toEqual([false, false, false, false]);
+      expect(events.map(event => event.summary)).toContain('Front door opened');
     });
 
     it('delivers a command to a sample bulb', async () => {

@@ -1,5 +1,7 @@
 import type { Feature } from '@/navigation/feature';
+import { ActivityScreen } from './activity-screen';
 
 export const activityFeature: Feature<object> = {
+  tab: ActivityScreen,
   screens: {},
 };

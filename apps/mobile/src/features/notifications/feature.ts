@@ -1,9 +1,12 @@
 import type { Feature } from '@/navigation/feature';
+import { NotificationsScreen } from './notifications-screen';
 
 export type NotificationsParams = {
   Notifications: undefined;
 };
 
 export const notificationsFeature: Feature<NotificationsParams> = {
-  screens: {},
+  screens: {
+    Notifications: { component: NotificationsScreen, access: 'member', path: 'notifications' },
+  },
 };
