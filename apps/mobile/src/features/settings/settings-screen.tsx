@@ -5,6 +5,7 @@ import { Screen, ScreenBody, TwoPane } from '@/components/layout';
 import { confirm, Row, RowGroup, Touchable } from '@/components/ui';
 import { ProfileSummary } from '@/features/account/components/profile-summary';
 import { ConnectionBanner } from '@/features/home/components/connection-banner';
+import { EnergyCard } from '@/features/power/components/energy-card';
 import { refreshAccount, signOut } from '@/lib/sync';
 import { useCanSave } from '@/stores/connection-store';
 import { useIsOwner } from '@/stores/home-store';
@@ -34,6 +35,7 @@ function HomePane() {
   return (
     <>
       {isOwner && <ModeSection />}
+      <EnergyCard />
       {isOwner
         ? <OwnerHomeRows />
         : <MemberHomeRows />}
