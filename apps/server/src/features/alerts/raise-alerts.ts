@@ -21,7 +21,7 @@ export async function deliverAlerts(ctx: Context, change: HomeChange, alerts: Al
       ...buildAlertMail(ctx.settings, change, events),
       to: recipient.mailAddress,
     };
-    await ctx.mailQueue.enqueue(change.tx, mail, { ttl: MAIL_TTL });
+    await ctx.mailQueue.enqueue(change.tx, mail, { ttl: MAIL_TTL, homeId: change.home.id });
   }
 }
 
