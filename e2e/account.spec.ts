@@ -3,7 +3,7 @@ import { setUpHome } from '@porchlight/dev/homes';
 import { extractCode, MAIL_SUBJECTS } from '@porchlight/dev/mail-codes';
 import { addMember } from '@porchlight/dev/members';
 import { signIn, signUp } from '@porchlight/dev/people';
-import { auditScreen, followMailLink, getButton, getField } from './support/interactions';
+import { ACCESS_REVOKED_LOGS, auditScreen, followMailLink, getButton, getField } from './support/interactions';
 import { expect, test } from './support/test';
 
 const NEW_PASSWORD = 'a new password';
@@ -30,7 +30,7 @@ test('a forgotten password is reset through the mailed link', async ({ page, sta
 
 test('a signed-in user resets the password by typing the mailed code', async ({ page, openHome, mailTo, guard }) => {
   // The reset ends the app's previous session before it returns the new one.
-  guard.allow(/status of 401/);
+  guard.allow(ACCESS_REVOKED_LOGS);
   const { owner } = await openHome({
     devices: { Kettle: 'outlet' },
   }, '/change-password');
@@ -89,7 +89,7 @@ test('the address is confirmed through the mailed link, without the app', async 
 });
 
 test('deleting the account names the home that goes with it, then signs out', async ({ page, stack, openAs, guard }) => {
-  guard.allow(/status of 401/);
+  guard.allow(ACCESS_REVOKED_LOGS);
   const { owner } = await setUpHome(stack);
   await addMember(stack, owner);
   await openAs(owner, '/account');

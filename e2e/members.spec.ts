@@ -4,7 +4,7 @@ import { setUpHome } from '@porchlight/dev/homes';
 import { captureCode, MAIL_SUBJECTS } from '@porchlight/dev/mail-codes';
 import { addMember, sendInvitation } from '@porchlight/dev/members';
 import { signUp } from '@porchlight/dev/people';
-import { auditScreen, confirmDialog, getButton, getField } from './support/interactions';
+import { ACCESS_REVOKED_LOGS, auditScreen, confirmDialog, getButton, getField } from './support/interactions';
 import { expect, test } from './support/test';
 
 const INVITED_EMAIL = 'invitee@example.com';
@@ -44,7 +44,7 @@ test('an owner invites someone and sees them join', async ({ page, stack, openHo
   await invitee.call(memberRoutes.acceptInvitation, {
     body: { code },
   });
-  await expect(getButton(page, /^Lodger/)).toContainText('Member');
+  await expect(getButton(page, /^Lodger/)).toContainText(invitee.email);
 });
 
 test('an owner resends an invitation', async ({ page, stack, openHome }) => {
@@ -86,7 +86,7 @@ test('a member who is made an owner gets the owner settings at once', async ({ p
 });
 
 test('a member who is removed while their app is open loses the home', async ({ page, stack, openHome, openSecondPhone, guard }) => {
-  guard.allow(/status of 403/);
+  guard.allow(ACCESS_REVOKED_LOGS);
   const { owner } = await openHome({
     devices: { Kettle: 'outlet' },
   }, '/members');
@@ -101,7 +101,7 @@ test('a member who is removed while their app is open loses the home', async ({ 
 });
 
 test('a member who leaves a home lands in their own', async ({ page, stack, openAs, guard }) => {
-  guard.allow(/status of 403/);
+  guard.allow(ACCESS_REVOKED_LOGS);
   const member = await addMember(stack, (await setUpHome(stack, { name: 'Cottage' })).owner);
   await setUpHome(stack, { name: 'Flat', owner: member });
   await openAs(member, '/settings');

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { homeRoutes } from '@porchlight/contract/homes';
 import { formatHubId } from '@porchlight/contract/typed-input';
-import { auditScreen, confirmDialog, getButton, getField } from './support/interactions';
+import { ACCESS_REVOKED_LOGS, auditScreen, confirmDialog, getButton, getField } from './support/interactions';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -102,7 +102,7 @@ test('Settings blocks the mode while the phone is offline', async ({ page, conte
 });
 
 test('after sign-out the phone holds nothing of the home or the account', async ({ page, openHome, guard }) => {
-  guard.allow(/status of 401/);
+  guard.allow(ACCESS_REVOKED_LOGS);
   const { owner, homeId, hub } = await openHome({
     name: 'Cottage',
     devices: { Kettle: 'outlet' },

@@ -26,3 +26,6 @@ export async function followMailLink(page: Page, mail: Mail): Promise<void> {
   await page.setContent(mail.html ?? '');
   await page.getByRole('link').click();
 }
+
+/** What Chromium logs when the server revokes access: the rejected request, and both ends closing the socket at once. */
+export const ACCESS_REVOKED_LOGS = /status of 40[13]|WebSocket is (?:already in CLOSING|closed before)/;
