@@ -4,7 +4,7 @@ import type { AutomationType } from '../automation-types';
 import type { HomeTime } from './run-status';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Switch, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Switch, Text, Touchable } from '@/components/ui';
 import { useWrite } from '@/lib/api/hooks';
 import { useCanSave } from '@/stores/connection-store';
 import { AUTOMATION_ROUTES } from '../automation-types';
@@ -35,10 +35,13 @@ export function AutomationRow({ type, automation, description, homeTime, leading
   const { id, flag } = automation;
   const canSave = useCanSave();
   const update = useWrite(AUTOMATION_ROUTES[type].change, { refreshesHome: true });
-  const pendingEnabled = update.isPending ? update.variables.body.enabled : undefined;
+  // FlashList recycles this component, so a pending update may belong to another automation.
+  const pendingEnabled = update.isPending && update.variables.params.id === id
+    ? update.variables.body.enabled
+    : undefined;
   return (
-    <View className="flex-row items-center border-t border-line pr-4">
-      <Touchable className="flex-1 flex-row gap-3 py-3.5 pr-3 pl-4" onPress={onPress}>
+    <Card className="grow flex-row items-center p-0 pr-4">
+      <Touchable className="flex-1 flex-row gap-3 self-stretch py-3.5 pr-3 pl-4" onPress={onPress}>
         {leading}
         <View className="flex-1 gap-1.5">
           {children}
@@ -56,6 +59,6 @@ export function AutomationRow({ type, automation, description, homeTime, leading
           body: { enabled },
         })}
       />
-    </View>
+    </Card>
   );
 }

@@ -15,5 +15,5 @@ export function HubSyncNotice() {
     return () => clearTimeout(timeout);
   }, []);
 
-  return isVisible && <Notice tone="info" icon="sync-alert" title={t('unsynced.title')} detail={t('unsynced.hint')} />;
+  return isVisible && <Notice className="mb-3" tone="info" icon="sync-alert" title={t('unsynced.title')} detail={t('unsynced.hint')} />;
 }
