@@ -1,9 +1,25 @@
+import type { Stack } from '@porchlight/dev/stack';
+import { homeRoutes } from '@porchlight/contract/homes';
 import { HOUR } from '@porchlight/contract/limits';
 import { setUpHome } from '@porchlight/dev/homes';
 import { events } from '@porchlight/server/features/events/tables';
 import { expectAccessible } from './support/accessibility';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
+
+/** Returns the owner of a home with 130 events, none of them from today. */
+async function setUpLongHistory(stack: Stack) {
+  const { owner, homeId } = await setUpHome(stack);
+  await stack.db.insert(events).values(Array.from({ length: 130 }, (_, index) => ({
+    homeId,
+    kind: 'sensor',
+    source: 'sensor',
+    topic: 'open',
+    summary: `Door ${index + 1} opened`,
+    at: new Date(stack.clock.now() - (26 + index * 5) * HOUR).toISOString(),
+  } as const)));
+  return owner;
+}
 
 test('groups events by the home\'s days and shows the home\'s times', async ({ page, stack, openAs }) => {
   await stack.setClock('2027-07-01T10:00:00Z');
@@ -67,16 +83,7 @@ test('filters by device and by type', async ({ page, openHome }) => {
 });
 
 test('loads older pages while scrolling to the end of the history', async ({ page, stack, openAs }) => {
-  const { owner, homeId } = await setUpHome(stack);
-  await stack.db.insert(events).values(Array.from({ length: 130 }, (_, index) => ({
-    homeId,
-    kind: 'sensor',
-    source: 'sensor',
-    topic: 'open',
-    summary: `Door ${index + 1} opened`,
-    at: new Date(stack.clock.now() - index * 5 * HOUR).toISOString(),
-  } as const)));
-  await openAs(owner, '/activity');
+  await openAs(await setUpLongHistory(stack), '/activity');
   await page.getByText('Door 1 opened').hover();
 
   await expect(async () => {
@@ -87,6 +94,20 @@ test('loads older pages while scrolling to the end of the history', async ({ pag
   });
 
   await expect(page.getByText('Door 130 opened')).toBeInViewport();
+});
+
+test('brings the first event of a new day into view above a long list', async ({ page, stack, openAs }) => {
+  const owner = await setUpLongHistory(stack);
+  await openAs(owner, '/activity');
+  await expect(page.getByText('Door 1 opened')).toBeVisible();
+
+  await owner.call(homeRoutes.change, {
+    body: { mode: 'away' },
+  });
+
+  await expect(page.getByText('Mode set to Away')).toBeAttached();
+  await expectAccessible(page);
+  await expect(page.getByText('Mode set to Away')).toBeInViewport();
 });
 
 test('offers a retry when the first page fails to load', async ({ page, guard, openHome }) => {

@@ -36,9 +36,13 @@ export function buildFeedRows(events: HomeEvent[], timeZone: string): FeedRow[] 
       isFirstOfDay,
       isLastOfDay,
     };
+    // The list anchors its scroll position to the first visible key. A constant one keeps it at the top when a new day starts.
+    const headingKey = index === 0
+      ? 'newest-day'
+      : date;
     return isFirstOfDay
       ? [
-          { type: 'day', key: date, at: event.at },
+          { type: 'day', key: headingKey, at: event.at },
           row,
         ]
       : [row];
