@@ -8,8 +8,9 @@ export default {
     },
     'bench': {
       entry: [
-        'main.ts',
+
         '*/run.ts',
+        'hub/rule-client.ts',
         'server/relay.ts',
         '**/*.test.ts',
       ],

@@ -23,6 +23,8 @@ export const LIMITS = {
 
 export const KELVIN = { min: 2200, max: 6500 } as const;
 
+export const LOW_BATTERY_PERCENT = 15;
+
 /** In milliseconds. */
 export const TIMINGS = {
   rollback: 5 * SECOND,

@@ -1,7 +1,5 @@
 import type { Device } from '@porchlight/contract/devices';
-
-/** The level at which the server sends its low-battery alert. */
-const LOW_BATTERY_PERCENT = 15;
+import { LOW_BATTERY_PERCENT } from '@porchlight/contract/limits';
 
 export function hasLowBattery({ battery }: Device): boolean {
   return battery !== null && battery <= LOW_BATTERY_PERCENT;

@@ -5,13 +5,14 @@ import type { Report } from '@porchlight/contract/reports';
 import type { DeviceRow } from '../devices/tables';
 import type { Telling } from '../events/wording';
 import type { Intake } from './intake';
+import { LOW_BATTERY_PERCENT } from '@porchlight/contract/limits';
 import { patchFromReading } from '@porchlight/domain/device-state';
 import { addDeviceEvent } from '../events/add-events';
 import { tellSetting } from '../events/wording';
 import { devicesAt } from './intake';
 
-// Far apart, as a battery's reading wanders with the temperature.
-const BATTERY = { low: 15, changed: 40 };
+// Well above LOW_BATTERY_PERCENT, as a battery's reading varies with temperature.
+const REPLACED_BATTERY_PERCENT = 40;
 
 /** What a remote or a wall switch did. A device's first word about itself is no change. */
 function settingBehind(report: Report, before: DeviceState): Setting | null {
@@ -56,7 +57,7 @@ function applyHealth(report: Report, device: DeviceRow): Telling | null {
   }
   if (report.attr === 'battery') {
     device.battery = report.value;
-    device.batteryLow = report.value <= (batteryLow ? BATTERY.changed : BATTERY.low);
+    device.batteryLow = report.value <= (batteryLow ? REPLACED_BATTERY_PERCENT : LOW_BATTERY_PERCENT);
     if (device.batteryLow && !batteryLow)
       return { topic: 'lowBattery', summary: `${name} has a low battery (${report.value}%)` };
   }
