@@ -30,10 +30,3 @@ export function useDevice(id: string | null | undefined): Device | undefined {
   const patch = useOverlay(useShallow(overlay => overlay[id ?? '']));
   return device && promised(device, patch);
 }
-
-/** Renders again at every report. A long list is better served by `useDevice` in each row. */
-export function useDevices(): Device[] {
-  const devices = useSnapshot(snapshot => snapshot.devices);
-  const overlay = useOverlay();
-  return devices.map(device => promised(device, overlay[device.id]));
-}
