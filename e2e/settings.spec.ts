@@ -40,7 +40,7 @@ test('a tariff typed with a decimal comma is saved', async ({ page, openHome }) 
   await getField(page, 'Currency').fill('gbp');
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, /^Tariff/)).toContainText('0.30 GBP/kWh');
+  await expect(getButton(page, /^Tariff/)).toContainText('£0.30 per kWh');
 });
 
 test('a blank price clears the tariff', async ({ page, openHome }) => {

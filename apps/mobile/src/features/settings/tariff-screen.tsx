@@ -1,12 +1,10 @@
-import { homeRoutes } from '@porchlight/contract/homes';
 import { currencyInput, tariffInput } from '@porchlight/contract/typed-input';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Screen, ScreenBody, ScreenFooter, ScreenIntro } from '@/components/layout';
-import { Button, Card, ErrorText, FormTextField, toast } from '@/components/ui';
-import { useWrite } from '@/lib/api/hooks';
-import { useScreenForm } from '@/lib/use-screen-form';
+import { Button, Card, ErrorText, FormTextField } from '@/components/ui';
 import { useHome } from '@/stores/home-store';
+import { useHomeForm } from './use-home-form';
 
 const schema = z.object({
   // A blank price clears the tariff.
@@ -17,18 +15,13 @@ const schema = z.object({
 export function TariffScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const home = useHome();
-  const changeHome = useWrite(homeRoutes.change, {
-    inlineError: true,
-    refreshesHome: true,
-    onSuccess: () => toast.success(t('tariff.done')),
-  });
-  const { form, saving, submit, formError, getInputProps } = useScreenForm({
+  const { form, saving, submit, formError, getInputProps } = useHomeForm({
     defaultValues: {
       tariffPerKwh: String(home.tariffPerKwh ?? ''),
       currency: home.currency,
     },
     schema,
-    save: body => changeHome.mutateAsync({ body }),
+    successMessage: t('tariff.done'),
   });
   return (
     <Screen title={t('tariff.title')}>

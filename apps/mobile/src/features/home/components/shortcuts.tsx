@@ -1,14 +1,12 @@
 import type { IconName, Tone } from '@/components/ui';
-import { homeRoutes } from '@porchlight/contract/homes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useColumns } from '@/components/layout';
 import { IconDisc, Text, Touchable } from '@/components/ui';
-import { useAwayNotice } from '@/features/notifications/use-away-notice';
-import { useWrite } from '@/lib/api/hooks';
+import { useHomeMode } from '@/features/settings/use-home-mode';
 import { switchLights } from '@/lib/commands/send';
 import { useCanControl, useCanSave } from '@/stores/connection-store';
-import { useHome, useIsOwner } from '@/stores/home-store';
+import { useIsOwner } from '@/stores/home-store';
 import { useLights } from '../use-lights';
 
 const CARD = 'min-h-15 grow basis-0 flex-row items-center gap-2.5 rounded-2xl bg-glass px-3 py-2 shadow-card';
@@ -27,15 +25,9 @@ function Face({ icon, tone, title, hint }: { icon: IconName; tone: Tone; title: 
 
 function ModeShortcut() {
   const { t } = useTranslation('home');
-  const home = useHome();
   const isOwner = useIsOwner();
   const canSave = useCanSave();
-  const showAwayNotice = useAwayNotice();
-  const change = useWrite(homeRoutes.change, {
-    refreshesHome: true,
-    onSuccess: changed => changed.mode === 'away' && void showAwayNotice(),
-  });
-  const mode = (change.isPending && change.variables.body.mode) || home.mode;
+  const { mode, isPending, setMode } = useHomeMode();
   const away = mode === 'away';
   const face = {
     icon: away ? 'shield-home-outline' : 'home-account',
@@ -49,13 +41,9 @@ function ModeShortcut() {
       role="switch"
       aria-label={t('mode.away')}
       aria-checked={away}
-      disabled={!canSave || change.isPending}
+      disabled={!canSave || isPending}
       className={CARD}
-      onPress={() => change.mutate({
-        body: {
-          mode: away ? 'home' : 'away',
-        },
-      })}
+      onPress={() => setMode(away ? 'home' : 'away')}
     >
       {canSave
         ? <Face {...face} hint={t(`mode.${mode}Hint`)} />

@@ -1,12 +1,20 @@
+import type { AnyFormApi } from '@tanstack/react-form';
+import type { ComponentProps } from 'react';
 import type { Coordinates } from '../get-coordinates';
-import type { ClaimForm } from '../use-claim-form';
+import { Field } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FieldError, RowGroup, Section } from '@/components/ui';
 import { DegreesField, LocateButton } from './location-fields';
 import { TimeZoneRow } from './time-zone-row';
 
-export function LocationSection({ form, getInputProps }: Pick<ClaimForm, 'form' | 'getInputProps'>) {
+type LocationSectionProps = {
+  /** A form with the string fields `lat`, `lon` and `timeZone`. */
+  form: AnyFormApi;
+  getInputProps: (name: keyof Coordinates) => Pick<ComponentProps<typeof DegreesField>, 'ref' | 'error'>;
+};
+
+export function LocationSection({ form, getInputProps }: LocationSectionProps) {
   const { t } = useTranslation('hubSetup');
 
   function setCoordinates({ lat, lon }: Coordinates) {
@@ -19,18 +27,18 @@ export function LocationSection({ form, getInputProps }: Pick<ClaimForm, 'form' 
       <Card className="gap-4">
         <LocateButton onFound={setCoordinates} />
         <View className="flex-row gap-3">
-          <form.Field name="lat">{field => <DegreesField field={field} {...getInputProps('lat')} label={t('latitude')} />}</form.Field>
-          <form.Field name="lon">{field => <DegreesField field={field} {...getInputProps('lon')} label={t('longitude')} />}</form.Field>
+          <Field form={form} name="lat">{field => <DegreesField field={field} {...getInputProps('lat')} label={t('latitude')} />}</Field>
+          <Field form={form} name="lon">{field => <DegreesField field={field} {...getInputProps('lon')} label={t('longitude')} />}</Field>
         </View>
       </Card>
-      <form.Field name="timeZone">
+      <Field form={form} name="timeZone">
         {field => (
           <>
             <RowGroup><TimeZoneRow value={field.state.value} onChange={field.handleChange} /></RowGroup>
             <FieldError field={field} />
           </>
         )}
-      </form.Field>
+      </Field>
     </Section>
   );
 }

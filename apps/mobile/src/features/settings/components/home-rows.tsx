@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/components/ui';
 import { useLeaveHome } from '@/features/members/use-leave-home';
+import { formatTariff } from '@/features/power/format';
 import { useCanSave } from '@/stores/connection-store';
 import { useHome, useSnapshot } from '@/stores/home-store';
 import { getHubStatus } from '../hub-status';
@@ -36,7 +37,7 @@ export function OwnerHomeRows() {
   const { name, tariffPerKwh, currency } = useHome();
   const tariff = tariffPerKwh === null
     ? t('notSet')
-    : t('tariff.value', { price: tariffPerKwh, currency });
+    : formatTariff(tariffPerKwh, currency);
   return (
     <RowGroup title={name}>
       <Row icon="home-edit-outline" label={t('home.title')} onPress={() => navigation.navigate('HomeSettings')} />
