@@ -41,7 +41,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
 
   async function define(device: Models.Device): Promise<Node> {
     // Generating a definition may read from the device.
-    const definition = await findByDevice(traffic.pace(device, { background: true, sleeps: false }), true);
+    const definition = await findByDevice(traffic.pace(device, { background: true, sleeps: device.type === 'EndDevice' }), true);
     if (!definition)
       throw new Error('The device has no definition');
     return createNode(device, definition, publish);

@@ -13,6 +13,9 @@ type Command = ReturnType<typeof Zcl.Utils.getClusterCommand>;
 /** Makers' own clusters answer with all sorts of statuses to commands that they do carry out. */
 const STRICT_CLUSTERS = new Set(['genOnOff', 'genLevelCtrl', 'lightingColorCtrl']);
 
+/** herdsman's default, which it has already put into the options of a read or write. Any other value is a definition's own. */
+const HERDSMAN_TIMEOUT_MS = 10_000;
+
 /** A frame can still wait behind herdsman's own traffic to that device. Its parameters are read as it finally leaves. */
 function perishable(command: Command, { check }: Pace): Command {
   return {
@@ -31,11 +34,14 @@ function pacedEndpoint(endpoint: Models.Endpoint, device: Models.Device, pace: P
     const sent = strict && typeof command !== 'object'
       ? perishable(Zcl.Utils.getClusterCommand(Zcl.Utils.getCluster(cluster, undefined, device.customClusters), command), pace)
       : command;
+    const definitionTimeout = options?.timeout === HERDSMAN_TIMEOUT_MS
+      ? undefined
+      : options?.timeout;
     return pace.request(async (timeout) => {
       // herdsman's recovery holds a slot for some 20 s, and its queue for sleepers delivers hours later.
       const paced = {
-        timeout,
         ...options,
+        timeout: definitionTimeout ?? timeout,
         disableRecovery: true,
         sendPolicy: 'immediate' as const,
       };

@@ -4,6 +4,8 @@ import { startRadioFixture } from './fixture';
 it('gives unresponsive bulbs only one of two slots', async () => {
   const fixture = await startRadioFixture({ slots: 2 });
   onTestFinished(fixture.close);
+  // Skips the read-back that follows every start.
+  await fixture.clock.advance(2000);
   const [poweredBulb, ...unpoweredBulbs] = await fixture.pairDevices('ikeaBulb', 'ikeaBulb', 'ikeaBulb');
   const countUnansweredFrames = () => unpoweredBulbs.flatMap(bulb => fixture.getSentFrames(bulb, 'on')).length;
   unpoweredBulbs.forEach(bulb => bulb.setPower(false));

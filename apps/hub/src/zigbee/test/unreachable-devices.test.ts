@@ -18,6 +18,17 @@ it('retries a command whose frame was lost', async () => {
   expect(plug.state.on).toBe(true);
 });
 
+it('completes a command within a 5 s timeout behind an unanswered ping to the same device', async () => {
+  const [plug] = await fixture.pairDevices('ikeaOutlet');
+  plug.setPower(false);
+  fixture.frames.length = 0;
+  void fixture.radio.ping(plug.ieee);
+  await expect.poll(() => fixture.getSentFrames(plug, 'read')).not.toEqual([]);
+  plug.setPower(true);
+  await fixture.send(plug, { on: true }, 5000);
+  expect(plug.state.on).toBe(true);
+});
+
 it.each([12, 60])('leaves an outlet off that returns %i s after a command with a 10 s timeout', async (returnSeconds) => {
   const [plug] = await fixture.pairDevices('outlet');
   plug.setPower(false);
