@@ -2,14 +2,14 @@ import type { Context } from '../context';
 import type { Queries } from '../database/connect';
 import type { MailContent } from './render-mail';
 import { createHmac } from 'node:crypto';
-import { DAY, HOUR } from '@porchlight/contract/limits';
+import { DAY, HOUR, MINUTE } from '@porchlight/contract/limits';
 import { symmetricDecrypt, symmetricEncrypt } from 'better-auth/crypto';
 import { sql } from 'drizzle-orm';
 import { newId } from '../database/columns';
 import { renderMail } from './render-mail';
 
 type EnqueueOptions = {
-  /** Milliseconds after which an undelivered message is discarded. Keep it below the job queue's four days of retries. */
+  /** Milliseconds after which an undelivered message is discarded. */
   ttl?: number;
   /** The home that the message is about. Removing the recipient from that home cancels the message. */
   homeId?: string;
@@ -30,6 +30,9 @@ type SmtpError = { code?: string; command?: string; responseCode?: number };
 
 const JOB_NAME = 'send-mail';
 const DEFAULT_TTL = DAY;
+const MAX_RETRY_DELAY = '3 minutes';
+// The backoff after attempt n is e^n seconds.
+const ATTEMPT_COUNT_AT_MAX_DELAY = 5;
 
 /** Messages contain addresses and single-use codes, so job rows store them encrypted and errors are logged without their text. */
 export function createMailQueue({ db, jobs, mailer, settings, log, repeat }: Pick<Context, 'db' | 'jobs' | 'mailer' | 'settings' | 'log' | 'repeat'>): MailQueue {
@@ -61,6 +64,12 @@ export function createMailQueue({ db, jobs, mailer, settings, log, repeat }: Pic
   // A job that is replaced or cancelled during a failing attempt is never retried, and graphile-worker keeps its row.
   repeat(HOUR, () => db.execute(sql`select graphile_worker.complete_jobs(
     array(select id from graphile_worker.jobs where task_identifier = ${JOB_NAME} and attempts >= max_attempts))`));
+
+  // The job queue's backoff grows to 6 h, which would delay an alert long after the SMTP server is back. The TTL ends the retries.
+  repeat(MINUTE, () => db.execute(sql`select graphile_worker.reschedule_jobs(
+    array(select id from graphile_worker.jobs
+      where task_identifier = ${JOB_NAME} and attempts < max_attempts and run_at > now() + ${MAX_RETRY_DELAY}::interval),
+    run_at => now() + ${MAX_RETRY_DELAY}::interval, attempts => ${ATTEMPT_COUNT_AT_MAX_DELAY})`));
 
   return {
     async enqueue(tx, content, { ttl = DEFAULT_TTL, homeId, key = newId() } = {}) {

@@ -1,5 +1,5 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
-import { HOUR } from '@porchlight/contract/limits';
+import { HOUR, MINUTE } from '@porchlight/contract/limits';
 import { memberRoutes } from '@porchlight/contract/members';
 import { setUpHome } from '@porchlight/dev/homes';
 import { extractCode } from '@porchlight/dev/mail-codes';
@@ -52,6 +52,14 @@ it('delivers queued mail after an SMTP outage and a server restart', async () =>
   expect(await recoverSmtpServer()).toMatchObject([
     { to: email, subject: 'Confirm your e-mail address' },
   ]);
+});
+
+it('retries within 3 minutes however long the SMTP outage has lasted', async () => {
+  await signUp(stack);
+  await waitForFailedJobs(1);
+  await stack.setClock(stack.clock.now() + MINUTE);
+  const selectJobsDueSoon = () => stack.db.execute(sql`select from graphile_worker.jobs where run_at <= now() + interval '3 minutes'`);
+  await expect.poll(selectJobsDueSoon).toMatchObject({ rowCount: 1 });
 });
 
 it('stores neither the address nor the code in a job row', async () => {
