@@ -1,4 +1,6 @@
+import type { SQL } from 'drizzle-orm';
 import type { Queries } from './connect';
+import { sql } from 'drizzle-orm';
 
 let count = 0;
 
@@ -11,4 +13,13 @@ export function prepared<Statement>(build: (db: Queries) => { prepare: (name: st
     built.set(db, statement);
     return statement;
   };
+}
+
+/**
+ * The placeholder `name` for an array. The subquery hides the array's length from the planner, which would
+ * otherwise plan the statement again on every execution.
+ */
+export function createArrayPlaceholder(name: string, elementType: 'text' | 'uuid'): SQL {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
 }

@@ -5,7 +5,7 @@ import type { HomeRow } from '../homes/tables';
 import type { Delivery } from './delivery';
 import type { Intake } from './intake';
 import { eq, sql } from 'drizzle-orm';
-import { prepared } from '../../database/prepared';
+import { createArrayPlaceholder, prepared } from '../../database/prepared';
 import { users } from '../accounts/tables';
 import { commands } from '../commands/tables';
 import { devices } from '../devices/tables';
@@ -17,15 +17,15 @@ export type IngestRecords = Awaited<ReturnType<typeof loadRecords>>;
 const selectHomesForUpdate = prepared(db => db
   .select()
   .from(homes)
-  .where(sql`${homes.hubId} = any(${sql.placeholder('hubIds')}) and not (select release_pending from hubs where hubs.id = ${homes.hubId})`)
+  .where(sql`${homes.hubId} = any(${createArrayPlaceholder('hubIds', 'text')}) and not (select release_pending from hubs where hubs.id = ${homes.hubId})`)
   .orderBy(homes.id)
   .for('no key update'));
 
 const findDevices = prepared(db => db.select().from(devices).where(sql`${devices.id} = any(array(
   select unnest(array(select id from devices where zigbee_ieee = address.ieee and home_id = (select id from homes where hub_id = address.hub_id)))
-    from unnest(${sql.placeholder('hubIds')}::text[], ${sql.placeholder('ieees')}::text[]) as address(hub_id, ieee)
+    from unnest(${createArrayPlaceholder('hubIds', 'text')}, ${createArrayPlaceholder('ieees', 'text')}) as address(hub_id, ieee)
   union all
-  select unnest(targets) from commands where id = any(${sql.placeholder('commandIds')})))`));
+  select unnest(targets) from commands where id = any(${createArrayPlaceholder('commandIds', 'uuid')})))`));
 
 const findCommands = prepared(db => db
   .select({
@@ -42,7 +42,7 @@ const findCommands = prepared(db => db
   })
   .from(commands)
   .leftJoin(users, eq(users.id, commands.userId))
-  .where(sql`${commands.id} = any(${sql.placeholder('commandIds')})`));
+  .where(sql`${commands.id} = any(${createArrayPlaceholder('commandIds', 'uuid')})`));
 
 const saveDevices = prepared(db => db
   .update(devices)
@@ -55,7 +55,7 @@ const saveDevices = prepared(db => db
   })
   .from(sql`json_to_recordset(${sql.placeholder('rows')}) as given(id uuid, online boolean, battery int, "batteryLow" boolean, state json, gesture json)`)
   // The planner cannot estimate the recordset's size. `ids` makes it use the primary key.
-  .where(sql`${devices.id} = given.id and ${devices.id} = any(${sql.placeholder('ids')})`));
+  .where(sql`${devices.id} = given.id and ${devices.id} = any(${createArrayPlaceholder('ids', 'uuid')})`));
 
 function listAddresses(entry: Entry): { ieee: string }[] {
   switch (entry.type) {
