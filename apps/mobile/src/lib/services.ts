@@ -4,7 +4,7 @@ export type TokenStore = {
   clear: () => Promise<void>;
 };
 
-export type PushNotification = { title: string; body: string };
+type PushNotification = { title: string; body: string };
 
 export type PushService = {
   /** Called once someone has signed in. Answers the token under which the server knows this phone. */

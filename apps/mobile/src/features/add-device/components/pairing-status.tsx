@@ -4,7 +4,7 @@ import { Button, EmptyState, Notice, Text } from '@/components/ui';
 import { usePairing } from '../use-pairing';
 import { Radar } from './radar';
 
-const RADAR_SIZE = { full: 280, compact: 128 };
+const COUNTDOWN_DIAMETER = { full: 280, compact: 128 };
 
 type CountdownProps = { remainingSeconds: number; hint: string };
 
@@ -13,7 +13,7 @@ function FullCountdown({ remainingSeconds, hint }: CountdownProps) {
   const { height } = useWindowDimensions();
   return (
     <View className="grow items-center justify-center gap-5">
-      <Radar remainingSeconds={remainingSeconds} size={Math.min(RADAR_SIZE.full, height * 0.45)} />
+      <Radar remainingSeconds={remainingSeconds} size={Math.min(COUNTDOWN_DIAMETER.full, height * 0.45)} />
       <View className="max-w-sm gap-1.5 px-2">
         <Text role="heading" aria-level={2} variant="headline" className="text-center">{t('searching.title')}</Text>
         <Text variant="secondary" className="text-center">{hint}</Text>
@@ -27,7 +27,7 @@ function CompactCountdown({ remainingSeconds, hint }: CountdownProps) {
   const { t } = useTranslation('addDevice');
   return (
     <View className="flex-row items-center gap-4">
-      <Radar remainingSeconds={remainingSeconds} size={RADAR_SIZE.compact} />
+      <Radar remainingSeconds={remainingSeconds} size={COUNTDOWN_DIAMETER.compact} />
       <View className="flex-1 gap-1">
         <Text role="heading" aria-level={2} variant="section">{t('searching.title')}</Text>
         <Text variant="secondary">{hint}</Text>
