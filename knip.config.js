@@ -8,7 +8,6 @@ export default {
     },
     'bench': {
       entry: [
-
         '*/run.ts',
         'hub/rule-client.ts',
         'server/relay.ts',
