@@ -108,11 +108,13 @@ export function createAir({ house, latencyMs = 0, deadNodes = 'silent' }: AirOpt
         confirm('sent');
         hand(node, message);
       };
-      reach(address, arrive, why => confirm(why === 'asleep'
+      const deadNodeDelivery = deadNodes === 'silent'
+        ? 'sent'
+        : 'noAck';
+      // As on a real coordinator, the response to the host is written before the frame is transmitted.
+      queueMicrotask(() => reach(address, arrive, reason => confirm(reason === 'asleep'
         ? 'expired'
-        : deadNodes === 'silent'
-          ? 'sent'
-          : 'noAck'));
+        : deadNodeDelivery)));
     },
     groupcast(message) {
       sniffer.note('sent', undefined, message);

@@ -41,8 +41,7 @@ export function applicationHandlers(stick: StickState): Handlers {
         data.readUInt8(3),
         data.readUInt8(6),
       ]);
-      // As on a real coordinator, the response is written before the frame is transmitted.
-      queueMicrotask(() => stick.air.unicast(data.readUInt16LE(0), message, sendConfirmation));
+      stick.air.unicast(data.readUInt16LE(0), message, sendConfirmation);
       return [Status.ok];
     },
     [Af.dataRequestExt](data) {

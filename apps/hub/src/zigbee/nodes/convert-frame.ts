@@ -14,9 +14,9 @@ const PRECISION = { energy_precision: 3 };
  * Some definitions publish a load's state with an endpoint suffix that its expose lacks, or the reverse.
  * Copies such values to the exposed property of the only load on `endpointId`.
  */
-function copyToExposedProperties({ definition, parts }: Node, endpointId: number, values: Values): void {
+function copyToExposedProperties({ parts }: Node, endpointId: number, values: Values): void {
   const [load, ...otherLoads] = parts.filter(part => part.endpointId === endpointId && part.fields.on);
-  if (!definition.endpoint || !load || otherLoads.length > 0)
+  if (!load || otherLoads.length > 0)
     return;
   for (const name of ['on', 'level'] as const) {
     const field = load.fields[name];
@@ -40,7 +40,8 @@ export function convertFrame(node: Node, message: Events.MessagePayload, onError
     if (!values)
       return;
     postProcessConvertedFromZigbeeMessage(definition, values, PRECISION, device);
-    copyToExposedProperties(node, message.endpoint.ID, values);
+    if (definition.endpoint)
+      copyToExposedProperties(node, message.endpoint.ID, values);
     node.publish(values);
   };
   const merged: Values = {};

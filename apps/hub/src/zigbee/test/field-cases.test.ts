@@ -43,8 +43,12 @@ async function waitUntilIdle({ virtual }) {
   await home.hub.settled();
 }
 
+/** The hub does not await its permitJoin requests, and one still queued must not overlap a clock step or the next join. */
+const waitUntilPairingClosed = () => fixture.radio.permitJoin(0);
+
 async function pairKinds(...kinds) {
   const devices = Object.values(await pairDevices(home, Object.fromEntries(kinds.map(kind => [`Device ${++nameCount}`, kind]))));
+  await waitUntilPairingClosed();
   await Promise.all(devices.map(waitUntilIdle));
   return devices;
 }
@@ -261,6 +265,7 @@ describe('a lamp that is reset and joins again', () => {
     await owner.call(hubRoutes.startPairing);
     await until('the lamp to be online', async () => (await getDevice(lamp)).online);
     await callAndSync(hubRoutes.stopPairing);
+    await waitUntilPairingClosed();
   });
 
   it('remains one device with its name and room', async () => {
