@@ -13,7 +13,7 @@ import { setUpMonitoredHome } from './support';
 const stack = await startSuiteStack();
 const secondServer = await startBuiltServer({
   databaseUrl: stack.databaseUrl,
-  env: { AUTH_SECRET: stack.settings.AUTH_SECRET },
+  env: { AUTH_SECRET: stack.settings.AUTH_SECRET, SMTP_URL: stack.mailbox.url },
 });
 afterAll(() => secondServer.close());
 
