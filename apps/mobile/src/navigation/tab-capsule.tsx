@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 import { TAB_BAR_HEIGHT, useTabBarBottom } from '@/components/layout/tab-bar-space';
-import { Icon, Text, Touchable, useIsDark } from '@/components/ui';
+import { Icon, Text, Touchable, useIsDark, useIsNarrow } from '@/components/ui';
 import { TABS } from './routes';
 
 const INSET = 12;
@@ -17,6 +17,7 @@ export function TabCapsule({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation('shell');
   const bottom = useTabBarBottom();
   const dark = useIsDark();
+  const isNarrow = useIsNarrow();
   const tabWidth = Math.min(WIDEST_TAB, (useWindowDimensions().width - 2 * (INSET + RIM)) / state.routes.length);
   const offset = state.index * tabWidth;
   const slide = useAnimatedStyle(() => ({
@@ -60,7 +61,7 @@ export function TabCapsule({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable key={route.key} role="tab" aria-label={t(`tabs.${name}`)} aria-selected={selected} haptic="select" className="items-center justify-center" style={{ width: tabWidth }} onPress={() => open(route)}>
               <Icon name={selected ? TABS[name].selectedIcon : TABS[name].icon} size={24} colour={selected ? 'on-accent' : 'ink'} />
-              <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} className={twMerge('font-medium text-[10px] leading-[14px] tracking-tight', selected && 'text-on-accent')}>{t(`tabs.${name}`)}</Text>
+              <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} className={twMerge('font-medium text-[10px] leading-[14px] tracking-tight', isNarrow && 'tracking-tighter', selected && 'text-on-accent')}>{t(`tabs.${name}`)}</Text>
             </Touchable>
           );
         })}

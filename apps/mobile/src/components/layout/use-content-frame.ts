@@ -39,5 +39,6 @@ export function useColumns(): number {
 }
 
 export function useIsTwoPane(): boolean {
-  return useContentFrame('wide').width >= TWO_PANE_MIN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  return useContentFrame('wide').width >= TWO_PANE_MIN_WIDTH * Math.max(1, fontScale);
 }

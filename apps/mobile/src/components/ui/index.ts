@@ -21,4 +21,5 @@ export { ErrorText, FieldError, FormTextField } from './text-field';
 export { toast } from './toast';
 export { Touchable } from './touchable';
 export { useDiscardGuard } from './use-discard-guard';
+export { useIsNarrow } from './use-is-narrow';
 export { type Tone, useIsDark, useThemeColour } from './use-theme-colour';

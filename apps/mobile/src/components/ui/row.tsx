@@ -9,6 +9,7 @@ import { Icon, IconDisc } from './icon';
 import { SwitchTrack } from './switch';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsNarrow } from './use-is-narrow';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 border-t border-line px-4 py-2.5';
 
@@ -22,7 +23,8 @@ type RowLabelProps = {
   destructive?: boolean;
 };
 
-function RowLabel({ label, detail, icon, tone, leading, destructive }: RowLabelProps) {
+function RowLabel({ label, detail, value, icon, tone, leading, destructive }: RowLabelProps & { value?: string }) {
+  const isNarrow = useIsNarrow();
   return (
     <>
       {leading}
@@ -30,18 +32,19 @@ function RowLabel({ label, detail, icon, tone, leading, destructive }: RowLabelP
       <View className="flex-1">
         <Text variant="row" className={twMerge(destructive && 'text-danger')}>{label}</Text>
         {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
+        {Boolean(value) && isNarrow && <Text variant="secondary">{value}</Text>}
       </View>
+      {Boolean(value) && !isNarrow && <Text variant="secondary" className="max-w-[45%] text-right">{value}</Text>}
     </>
   );
 }
 
 type RowProps = RowLabelProps & { value?: string; trailing?: ReactNode; onPress?: () => void; disabled?: boolean };
 
-export function Row({ value, trailing, onPress, disabled, ...label }: RowProps) {
+export function Row({ trailing, onPress, disabled, ...label }: RowProps) {
   const content = (
     <>
       <RowLabel {...label} />
-      {Boolean(value) && <Text variant="secondary" className="max-w-[45%] text-right">{value}</Text>}
       {trailing}
     </>
   );

@@ -65,7 +65,7 @@ export function SheetContent({ id, title, onClose, fill, footer, children }: She
       }}
     >
       <View className="flex-row items-center pr-2 pl-13">
-        <Text ref={titleRef} role="heading" aria-level={2} variant="header" className="flex-1 text-center">{title}</Text>
+        <Text ref={titleRef} role="heading" aria-level={2} variant="header" maxFontSizeMultiplier={1.5} className="flex-1 text-center">{title}</Text>
         <IconButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
       </View>
       {fill && <View className="flex-1 gap-3 px-4 pt-2">{children}</View>}

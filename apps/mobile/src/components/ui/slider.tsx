@@ -50,7 +50,7 @@ export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
     <View>
       <View aria-hidden className="flex-row justify-between gap-3">
         <Text variant="row" className="shrink">{label}</Text>
-        <Text variant="row" className="text-muted tabular-nums">{valueText}</Text>
+        <Text variant="row" className="shrink-0 text-muted tabular-nums">{valueText}</Text>
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View {...adjustableProps(adjustable)} className={twMerge('h-11 justify-center rounded-full', disabled && 'opacity-40')} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>

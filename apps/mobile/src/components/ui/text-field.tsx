@@ -9,7 +9,7 @@ import { AccessibilityInfo, TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { IconButton } from './button';
 import { Icon } from './icon';
-import { Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 import { useThemeColour } from './use-theme-colour';
 
 type TextFieldProps = TextInputProps & {
@@ -45,6 +45,7 @@ export function TextField({ label, hideLabel, hint, error, icon, className, secu
           aria-label={label}
           aria-invalid={Boolean(error)}
           className="min-h-12 min-w-0 flex-1 px-3 font-normal text-[16px] text-ink web:outline-none"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={muted}
           secureTextEntry={secureTextEntry && !revealed}
           onFocus={(event) => {

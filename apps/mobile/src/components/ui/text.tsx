@@ -3,6 +3,11 @@ import type { VariantProps } from 'tailwind-variants';
 import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants';
 
+/** WCAG's 200 %. iOS scales up to 357 %, at which single words no longer fit on a line. */
+export const MAX_FONT_SCALE = 2;
+/** As in Dynamic Type, the largest styles grow least. */
+const MAX_FONT_SCALE_BY_VARIANT: Record<string, number> = { display: 1.4, headline: 1.6 };
+
 const text = tv({
   base: 'text-ink',
   variants: {
@@ -17,9 +22,8 @@ const text = tv({
       caption: 'font-medium text-[12px] leading-[16px] text-muted',
     },
   },
-  defaultVariants: { variant: 'body' },
 });
 
-export function Text({ variant, className, ...props }: ComponentProps<typeof NativeText> & VariantProps<typeof text>) {
-  return <NativeText className={text({ variant, className })} {...props} />;
+export function Text({ variant = 'body', className, ...props }: ComponentProps<typeof NativeText> & VariantProps<typeof text>) {
+  return <NativeText className={text({ variant, className })} maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE} {...props} />;
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { IconDisc, Text, Touchable } from '@/components/ui';
+import { IconDisc, Text, Touchable, useIsNarrow } from '@/components/ui';
 import { formatInZone } from '@/lib/time';
 import { useHome, useSnapshot } from '@/stores/home-store';
 import { TOPIC_ICONS } from '../event-icons';
@@ -19,6 +19,8 @@ export function EventRow({ row: { event, isFirstOfDay, isLastOfDay } }: { row: E
   const source = event.kind === 'hub' && event.source === 'sensor'
     ? 'hub'
     : event.source;
+  const isNarrow = useIsNarrow();
+  const time = <Text variant="secondary" className="tabular-nums">{formatInZone(event.at, timeZone, 'HH:mm')}</Text>;
   const content = (
     <>
       <IconDisc {...TOPIC_ICONS[event.topic]} size={40} />
@@ -29,8 +31,9 @@ export function EventRow({ row: { event, isFirstOfDay, isLastOfDay } }: { row: E
             ? t('actor', { context: source, name: event.actor })
             : t(`sources.${source}`)}
         </Text>
+        {isNarrow && time}
       </View>
-      <Text variant="secondary" className="tabular-nums">{formatInZone(event.at, timeZone, 'HH:mm')}</Text>
+      {!isNarrow && time}
     </>
   );
   return (

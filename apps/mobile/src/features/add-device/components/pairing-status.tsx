@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, EmptyState, Notice, Text } from '@/components/ui';
+import { Button, EmptyState, Notice, Text, useIsNarrow } from '@/components/ui';
 import { usePairing } from '../use-pairing';
 import { Radar } from './radar';
 
@@ -25,12 +25,13 @@ function FullCountdown({ remainingSeconds, hint }: CountdownProps) {
 /** Leaves the first results visible without scrolling, even on a phone in landscape. */
 function CompactCountdown({ remainingSeconds, hint }: CountdownProps) {
   const { t } = useTranslation('addDevice');
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-4">
       <Radar remainingSeconds={remainingSeconds} size={COUNTDOWN_DIAMETER.compact} />
       <View className="flex-1 gap-1">
         <Text role="heading" aria-level={2} variant="section">{t('searching.title')}</Text>
-        <Text variant="secondary">{hint}</Text>
+        {!isNarrow && <Text variant="secondary">{hint}</Text>}
       </View>
     </View>
   );

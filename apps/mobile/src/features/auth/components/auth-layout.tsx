@@ -16,7 +16,7 @@ export function AuthLayout({ title, hint, children }: { title: string; hint?: st
         <View className="w-full max-w-md grow justify-center gap-6 self-center">
           <View className="gap-2 px-2">
             <Logo size={96} />
-            <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} className="pt-2">{title}</Text>
+            <Text role="heading" variant="display" className="pt-2">{title}</Text>
             {Boolean(hint) && <Text className="text-muted">{hint}</Text>}
           </View>
           <View className="gap-4 rounded-3xl border border-line bg-glass p-5 shadow-card">{children}</View>

@@ -4,7 +4,7 @@ import type { AutomationType } from '../automation-types';
 import type { HomeTime } from './run-status';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Switch, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Switch, Text, Touchable, useIsNarrow } from '@/components/ui';
 import { useWrite } from '@/lib/api/hooks';
 import { useCanSave } from '@/stores/connection-store';
 import { AUTOMATION_ROUTES } from '../automation-types';
@@ -34,6 +34,7 @@ function FlagStatus({ flag }: { flag: NonNullable<Rule['flag']> }) {
 export function AutomationRow({ type, automation, description, homeTime, leading, children, onPress }: AutomationRowProps) {
   const { id, flag } = automation;
   const canSave = useCanSave();
+  const isNarrow = useIsNarrow();
   const update = useWrite(AUTOMATION_ROUTES[type].change, { refreshesHome: true });
   // FlashList recycles this component, so a pending update may belong to another automation.
   const pendingEnabled = update.isPending && update.variables.params.id === id
@@ -42,7 +43,7 @@ export function AutomationRow({ type, automation, description, homeTime, leading
   return (
     <Card className="grow flex-row items-center p-0 pr-4">
       <Touchable className="flex-1 flex-row gap-3 self-stretch py-3.5 pr-3 pl-4" onPress={onPress}>
-        {leading}
+        {!isNarrow && leading}
         <View className="flex-1 gap-1.5">
           {children}
           {flag

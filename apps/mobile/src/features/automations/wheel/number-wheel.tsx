@@ -5,8 +5,8 @@ import { adjustableProps, haptics, Text } from '@/components/ui';
 import { WheelPicker } from './wheel-picker';
 
 const ITEM_HEIGHT = 44;
-/** Larger text would be clipped by the fixed item height. */
-const MAX_FONT_SCALE = 1.3;
+/** Larger text would be clipped by the wheels' fixed widths. */
+const MAX_FONT_SCALE = 1.15;
 
 type NumberWheelProps = {
   label: string;
@@ -20,9 +20,9 @@ type NumberWheelProps = {
 
 export function WheelText({ children }: { children: ReactNode }) {
   return (
-    <Text aria-hidden variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center tabular-nums" style={{ lineHeight: ITEM_HEIGHT }}>
-      {children}
-    </Text>
+    <View aria-hidden className="justify-center" style={{ height: ITEM_HEIGHT }}>
+      <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center tabular-nums">{children}</Text>
+    </View>
   );
 }
 

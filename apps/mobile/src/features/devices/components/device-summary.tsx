@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { DevicePicture } from '@/components/art/device-picture';
-import { Badge, Card, Text } from '@/components/ui';
+import { Badge, Card, Text, useIsNarrow } from '@/components/ui';
 import { hasLowBattery } from '../has-low-battery';
 
 type Statistic = { label: string; value: string };
@@ -13,6 +13,7 @@ type DeviceSummaryProps = DetailProps & { headline?: string; caption?: string; a
 /** The device's picture and state, above a row of `statistic`, battery level and connection status. */
 export function DeviceSummary({ device, blocked, headline, caption, active, statistic, children }: DeviceSummaryProps) {
   const { t } = useTranslation('devices');
+  const isNarrow = useIsNarrow();
   const { battery, online } = device;
   const connectionStatus = online
     ? t(blocked ? 'unknown' : 'online')
@@ -48,9 +49,9 @@ export function DeviceSummary({ device, blocked, headline, caption, active, stat
       )}
       {hasLowBattery(device) && <Badge tone="warning" icon="battery-alert-variant-outline" label={t('lowBattery')} className="self-center" />}
       {children}
-      <View className="flex-row self-stretch border-t border-line pt-4">
+      <View className={twMerge('flex-row self-stretch border-t border-line pt-4', isNarrow && 'flex-wrap gap-y-3')}>
         {statistics.map(({ label, value }, index) => (
-          <View key={label} accessible className={twMerge('flex-1 gap-0.5 px-1', index > 0 && 'border-l border-line')}>
+          <View key={label} accessible className={twMerge('gap-0.5 px-1', isNarrow ? 'max-w-full grow' : 'flex-1', !isNarrow && index > 0 && 'border-l border-line')}>
             <Text variant="caption" className="text-center">{label}</Text>
             <Text className="text-center font-semibold">{value}</Text>
           </View>

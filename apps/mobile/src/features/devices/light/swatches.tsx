@@ -2,6 +2,9 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Text, Touchable } from '@/components/ui';
 
+/** Above this, a label is wider than its column. */
+const MAX_FONT_SCALE = 1.3;
+
 type Swatch = { label: string; colour: string; selected: boolean; onPress: () => void };
 
 export function Swatches({ label, swatches, disabled }: { label: string; swatches: Swatch[]; disabled?: boolean }) {
@@ -12,7 +15,7 @@ export function Swatches({ label, swatches, disabled }: { label: string; swatche
           <View className={twMerge('size-12 rounded-full border-2 border-transparent p-0.75', swatch.selected && 'border-ink')}>
             <View className="flex-1 rounded-full border border-wash" style={{ backgroundColor: swatch.colour }} />
           </View>
-          <Text variant="caption" className={twMerge('text-center', swatch.selected && 'text-ink')}>{swatch.label}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} className={twMerge('text-center', swatch.selected && 'text-ink')}>{swatch.label}</Text>
         </Touchable>
       ))}
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, PickSheet, Text, Touchable } from '@/components/ui';
+import { Icon, IconButton, PickSheet, Text, Touchable, useIsNarrow } from '@/components/ui';
 import { refreshAccount, switchHome } from '@/lib/sync';
 import { useCanControl, useCanSave } from '@/stores/connection-store';
 import { useHome, useIsOwner } from '@/stores/home-store';
@@ -14,7 +14,8 @@ function HomeName() {
   const homes = useHomes();
   const reachable = useCanSave();
   const [choosing, setChoosing] = useState(false);
-  const name = <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.3} className="shrink">{home.name}</Text>;
+  const isNarrow = useIsNarrow();
+  const name = <Text role="heading" variant={isNarrow ? 'section' : 'headline'} numberOfLines={2} maxFontSizeMultiplier={1.3} className="shrink">{home.name}</Text>;
   if (homes.length < 2)
     return name;
 

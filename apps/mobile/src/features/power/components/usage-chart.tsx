@@ -6,9 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import { twMerge } from 'tailwind-merge';
 import { useIsTwoPane } from '@/components/layout';
 import { lazySkia } from '@/components/skia/lazy-skia';
-import { adjustableProps, clamp, Text } from '@/components/ui';
+import { adjustableProps, clamp, Text, useIsNarrow } from '@/components/ui';
 import { formatInZone, useServerNow } from '@/lib/time';
 import { useHome } from '@/stores/home-store';
 import { buildChartGeometry } from '../chart-geometry';
@@ -64,6 +65,7 @@ export function UsageChart({ series, period }: { series: UsagePoint[]; period: P
     onUpdate: selectAt,
   });
   const tap = useTapGesture({ runOnJS: true, maxDistance: 10, onActivate: selectAt });
+  const isNarrow = useIsNarrow();
   const gesture = useCompetingGestures(pan, tap);
 
   function describeInterval({ start, end, kwh, missingHourCount }: UsagePoint): string {
@@ -97,8 +99,8 @@ export function UsageChart({ series, period }: { series: UsagePoint[]; period: P
 
   return (
     <View className="gap-2 border-t border-line pt-3 pr-4 pb-3">
-      <View aria-hidden className="flex-row items-end gap-3 pl-4">
-        <View className="flex-1">
+      <View aria-hidden className={twMerge('pl-4', !isNarrow && 'flex-row items-end gap-3')}>
+        <View className="shrink grow">
           <Text variant="row">{title}</Text>
           <Text variant="secondary">{intervalText}</Text>
         </View>

@@ -4,7 +4,7 @@ import type { Period } from '../usage-series';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEVICE_ICONS } from '@/components/art/device-icons';
-import { Icon, Row, RowGroup, Text } from '@/components/ui';
+import { Icon, Row, RowGroup, Text, useIsNarrow } from '@/components/ui';
 import { useCanControl } from '@/stores/connection-store';
 import { useHome } from '@/stores/home-store';
 import { formatCost, formatKwh, formatWatts } from '../format';
@@ -22,10 +22,45 @@ function UsageAmount({ kwh }: { kwh: number | null }) {
   );
 }
 
+function OutletRow({ outlet, kwh, onPress }: { outlet: Device; kwh: number | null; onPress: () => void }) {
+  const { t } = useTranslation('power');
+  const home = useHome();
+  const isLive = useCanControl();
+  const isNarrow = useIsNarrow();
+  const rowProps = {
+    icon: DEVICE_ICONS[outlet.type].icon,
+    tone: isLive && outlet.online && outlet.state.on
+      ? 'accent'
+      : 'neutral',
+    label: outlet.name,
+    detail: outlet.online
+      ? formatWatts(outlet.state.watts)
+      : t('offline'),
+    onPress,
+  } as const;
+  if (isNarrow) {
+    const amounts = [
+      formatKwh(kwh),
+      formatCost(kwh, home),
+    ];
+    return <Row {...rowProps} value={amounts.filter(Boolean).join(' · ')} />;
+  }
+  return (
+    <Row
+      {...rowProps}
+      trailing={(
+        <>
+          <UsageAmount kwh={kwh} />
+          <Icon name="chevron-right" size={20} colour="outline" />
+        </>
+      )}
+    />
+  );
+}
+
 /** Sorted by usage, highest first. */
 export function UsageByOutlet({ summary, outlets, period, onPress }: UsageListProps & { period: Period; onPress: (outlet: Device) => void }) {
   const { t } = useTranslation('power');
-  const isLive = useCanControl();
   const rows = outlets
     .map(outlet => ({
       outlet,
@@ -34,26 +69,7 @@ export function UsageByOutlet({ summary, outlets, period, onPress }: UsageListPr
     .sort((first, second) => (second.kwh ?? 0) - (first.kwh ?? 0));
   return (
     <RowGroup title={t('outlets')}>
-      {rows.map(({ outlet, kwh }) => (
-        <Row
-          key={outlet.id}
-          icon={DEVICE_ICONS[outlet.type].icon}
-          tone={isLive && outlet.online && outlet.state.on
-            ? 'accent'
-            : 'neutral'}
-          label={outlet.name}
-          detail={outlet.online
-            ? formatWatts(outlet.state.watts)
-            : t('offline')}
-          trailing={(
-            <>
-              <UsageAmount kwh={kwh} />
-              <Icon name="chevron-right" size={20} colour="outline" />
-            </>
-          )}
-          onPress={() => onPress(outlet)}
-        />
-      ))}
+      {rows.map(({ outlet, kwh }) => <OutletRow key={outlet.id} outlet={outlet} kwh={kwh} onPress={() => onPress(outlet)} />)}
     </RowGroup>
   );
 }
