@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/navigation/feature';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/layout';
 import { Button, Section } from '@/components/ui';
@@ -13,6 +14,7 @@ export function AddDeviceScreen({ navigation, route }: ScreenProps<'AddDevice'>)
   const { t } = useTranslation(['addDevice', 'common']);
   const oldDevice = useDevice(route.params?.replaceDeviceId);
   const { joinedDevices, rejoinedDevices, joinStatuses } = usePairingResults();
+  const [lastRoomId, setLastRoomId] = useState<string | null>(null);
   const hasDevices = joinedDevices.length + rejoinedDevices.length > 0;
   const hasResults = hasDevices || joinStatuses.length > 0;
   return (
@@ -28,9 +30,9 @@ export function AddDeviceScreen({ navigation, route }: ScreenProps<'AddDevice'>)
         />
         {hasResults && (
           <Section title={t('found')}>
-            {joinedDevices.map(device => <JoinedDeviceCard key={device.id} device={device} oldDevice={oldDevice} />)}
-            {rejoinedDevices.map(device => <RejoinedDeviceCard key={device.id} device={device} />)}
             {joinStatuses.map(joinStatus => <JoinStatusCard key={joinStatus.ieee} {...joinStatus} />)}
+            {joinedDevices.map(device => <JoinedDeviceCard key={device.id} device={device} oldDevice={oldDevice} suggestedRoomId={lastRoomId} onNamed={({ roomId }) => setLastRoomId(roomId)} />)}
+            {rejoinedDevices.map(device => <RejoinedDeviceCard key={device.id} device={device} />)}
           </Section>
         )}
       </ScreenBody>

@@ -17,10 +17,10 @@ const namingSchema = z.object({
   newRoomName: nameInput.nullable(),
 });
 
-export function useNamingForm(device: Device, onSaved: () => void) {
+export function useNamingForm(device: Device, defaultRoomId: string | null, onSaved: (savedDevice: Device) => void) {
   const createRoom = useWrite(roomRoutes.create, { refreshesHome: true, inlineError: true });
   const updateDevice = useWrite(deviceRoutes.change, { refreshesHome: true, inlineError: true, onSuccess: onSaved });
-  const [defaultValues] = useState<z.input<typeof namingSchema>>({ name: device.name, roomId: device.roomId, newRoomName: null });
+  const [defaultValues] = useState<z.input<typeof namingSchema>>({ name: device.name, roomId: defaultRoomId, newRoomName: null });
 
   async function findOrCreateRoom(name: string): Promise<Room> {
     const existingRoom = getSnapshot().rooms.find(room => room.name.toLowerCase() === name.toLowerCase());

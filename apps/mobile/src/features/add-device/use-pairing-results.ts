@@ -4,7 +4,7 @@ import { useMessage } from '@/lib/realtime/messages';
 import { useCanSave } from '@/stores/connection-store';
 import { useSnapshot } from '@/stores/home-store';
 
-/** The devices that joined or rejoined since mount, and the latest status of each address that has not been added. */
+/** The devices that joined (newest first) or rejoined since mount, and the latest status of each address that has not been added. */
 export function usePairingResults() {
   const devices = useSnapshot(snapshot => snapshot.devices);
   const [statusByIeee, setStatusByIeee] = useState<Record<string, PairingNews>>({});
@@ -20,7 +20,7 @@ export function usePairingResults() {
 
   const onlineDevices = devices.filter(device => device.online);
   return {
-    joinedDevices: devices.filter(device => !initialOnlineById.has(device.id)),
+    joinedDevices: devices.filter(device => !initialOnlineById.has(device.id)).reverse(),
     rejoinedDevices: onlineDevices
       .filter(device => initialOnlineById.has(device.id))
       .filter(device => !initialOnlineById.get(device.id) || device.zigbeeIeee in statusByIeee),

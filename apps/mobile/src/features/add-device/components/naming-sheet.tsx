@@ -7,12 +7,12 @@ import { sendSetting } from '@/lib/commands/send';
 import { useSnapshot } from '@/stores/home-store';
 import { useNamingForm } from '../use-naming-form';
 
-type NamingSheetProps = { device: Device; onSaved: () => void; onClose: () => void };
+type NamingSheetProps = { device: Device; defaultRoomId: string | null; onSaved: (savedDevice: Device) => void; onClose: () => void };
 
-export function NamingSheet({ device, onSaved, onClose }: NamingSheetProps) {
+export function NamingSheet({ device, defaultRoomId, onSaved, onClose }: NamingSheetProps) {
   const { t } = useTranslation(['addDevice', 'common']);
   const rooms = useSnapshot(snapshot => snapshot.rooms);
-  const { form, saving, dirty, submit, formError, getInputProps } = useNamingForm(device, onSaved);
+  const { form, saving, dirty, submit, formError, getInputProps } = useNamingForm(device, defaultRoomId, onSaved);
   const roomId = useStore(form.store, state => state.values.roomId);
   const isAddingRoom = useStore(form.store, state => state.values.newRoomName !== null);
 

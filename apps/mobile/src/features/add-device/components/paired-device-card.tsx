@@ -10,12 +10,23 @@ import { ResultCard } from './result-card';
 
 const PICTURE_SIZE = 48;
 
-function NamingButton({ device }: { device: Device }) {
+type NamingButtonProps = {
+  device: Device;
+  /** Preselected until the device has been named. */
+  suggestedRoomId: string | null;
+  onNamed: (savedDevice: Device) => void;
+};
+
+function NamingButton({ device, suggestedRoomId, onNamed }: NamingButtonProps) {
   const { t } = useTranslation('addDevice');
   const [isOpen, setIsOpen] = useState(false);
   const [isNamed, setIsNamed] = useState(false);
+  const defaultRoomId = isNamed
+    ? device.roomId
+    : device.roomId ?? suggestedRoomId;
 
-  function handleSaved() {
+  function handleSaved(savedDevice: Device) {
+    onNamed(savedDevice);
     setIsNamed(true);
     setIsOpen(false);
   }
@@ -24,13 +35,13 @@ function NamingButton({ device }: { device: Device }) {
     <>
       {isNamed && <IconButton icon="pencil-outline" label={t('rename', { name: device.name })} onPress={() => setIsOpen(true)} />}
       {!isNamed && <Button compact label={t('setUp')} aria-label={t('setUpLabel', { name: device.name })} onPress={() => setIsOpen(true)} />}
-      {isOpen && <NamingSheet device={device} onSaved={handleSaved} onClose={() => setIsOpen(false)} />}
+      {isOpen && <NamingSheet device={device} defaultRoomId={defaultRoomId} onSaved={handleSaved} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
 /** Offers to replace `oldDevice` if `device` has the same type, and otherwise to name `device`. */
-export function JoinedDeviceCard({ device, oldDevice }: { device: Device; oldDevice: Device | undefined }) {
+export function JoinedDeviceCard({ device, oldDevice, ...namingProps }: NamingButtonProps & { oldDevice: Device | undefined }) {
   const { t } = useTranslation('addDevice');
   const room = useSnapshot(snapshot => snapshot.rooms.find(({ id }) => id === device.roomId));
   const detail = [
@@ -41,7 +52,7 @@ export function JoinedDeviceCard({ device, oldDevice }: { device: Device; oldDev
     <ResultCard picture={<DevicePicture type={device.type} state={device.state} size={PICTURE_SIZE} />} title={device.name} detail={detail}>
       {oldDevice?.type === device.type
         ? <ReplaceButton newDevice={device} oldDevice={oldDevice} />
-        : <NamingButton device={device} />}
+        : <NamingButton device={device} {...namingProps} />}
     </ResultCard>
   );
 }
