@@ -169,7 +169,7 @@ describe('an outlet', () => {
     await renderDetail(buildDevice('outlet', {
       state: { watts: 86.44 },
     }));
-    expect(screen.getByText('86.4 W')).toBeOnTheScreen();
+    expect(screen.getByText('86 W')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Power use/ })).toBeEnabled();
   });
 

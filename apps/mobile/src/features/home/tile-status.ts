@@ -1,5 +1,6 @@
 import type { Device } from '@porchlight/contract/devices';
 import type { TFunction } from 'i18next';
+import { formatWatts } from '@/features/power/format';
 
 export function tileStatus({ type, state, battery, capabilities }: Device, t: TFunction<'home'>): string {
   switch (type) {
@@ -12,7 +13,7 @@ export function tileStatus({ type, state, battery, capabilities }: Device, t: TF
       return state.watts === null
         ? t('tile.on')
         : t('tile.watts', {
-            watts: Math.round(state.watts),
+            watts: formatWatts(state.watts),
           });
     case 'contact':
       if (state.contactOpen === null)

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TwoPane } from '@/components/layout';
 import { Badge, Row, RowGroup, SwitchRow } from '@/components/ui';
+import { formatWatts } from '@/features/power/format';
 import { useIsOwner } from '@/stores/home-store';
 import { DeviceSettings } from '../components/device-settings';
 import { DeviceSummary } from '../components/device-summary';
@@ -19,7 +20,7 @@ function OutletSummary(props: DetailProps) {
   const getRoomName = useRoomName();
   const wattsText = watts === null
     ? undefined
-    : t('watts', { value: Math.round(watts * 10) / 10 });
+    : formatWatts(watts);
   const caption = t(blocked ? 'outlet.lastReading' : 'outlet.currentReading');
   return (
     <DeviceSummary
