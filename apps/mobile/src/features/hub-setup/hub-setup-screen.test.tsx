@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { Platform } from 'react-native';
 import { buildSnapshot } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 
@@ -41,11 +42,34 @@ it('opens the scanner when the camera permission is granted', async () => {
 
 it('shows only manual entry when the camera permission is denied', async () => {
   useCameraPermissions.mockReturnValue([
-    { status: 'denied', granted: false },
+    { status: 'denied', granted: false, canAskAgain: false },
     jest.fn(),
   ]);
   await renderApp({ snapshot: NO_HOME });
   expect(screen.getByLabelText('Hub ID')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Scan QR code' })).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  it('requests the camera permission again after a one-time grant has expired', async () => {
+    useCameraPermissions.mockReturnValue([
+      { status: 'denied', granted: false, canAskAgain: true },
+      async () => ({ granted: true }),
+    ]);
+    await renderApp({ snapshot: NO_HOME });
+    await fireEvent.press(screen.getByRole('button', { name: 'Scan QR code' }));
+    expect(await screen.findByText(/Point the camera/)).toBeOnTheScreen();
+  });
+}
+
+it('hides the scan button when the user denies the request', async () => {
+  useCameraPermissions.mockReturnValue([
+    { status: 'undetermined', granted: false, canAskAgain: true },
+    async () => ({ granted: false }),
+  ]);
+  await renderApp({ snapshot: NO_HOME });
+  await fireEvent.press(screen.getByRole('button', { name: 'Scan QR code' }));
+  expect(await screen.findByText('Porchlight may not use the camera')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Scan QR code' })).toBeNull();
 });
 

@@ -1,6 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button, haptics, toast } from '@/components/ui';
 import { QrScanner } from './qr-scanner';
 
@@ -9,12 +10,15 @@ export function ScanButton({ onScanned }: { onScanned: (hubId: string) => void }
   const { t } = useTranslation('hubSetup');
   const [permission, requestPermission] = useCameraPermissions();
   const [isScanning, setIsScanning] = useState(false);
+  const [wasRequestDenied, setWasRequestDenied] = useState(false);
 
   async function openScanner() {
-    if (permission?.granted || (await requestPermission()).granted)
+    if (permission?.granted || (await requestPermission()).granted) {
       setIsScanning(true);
-    else
-      toast.info(t('scanner.denied'), t('scanner.typeInstead'));
+      return;
+    }
+    setWasRequestDenied(true);
+    toast.info(t('scanner.denied'), t('scanner.typeInstead'));
   }
 
   function handleScan(hubId: string) {
@@ -23,7 +27,9 @@ export function ScanButton({ onScanned }: { onScanned: (hubId: string) => void }
     onScanned(hubId);
   }
 
-  if (permission?.status === 'denied')
+  // Android also reports the status `denied` once a one-time grant has expired.
+  const canRequestAgain = Platform.OS === 'android' && permission?.canAskAgain;
+  if (wasRequestDenied || (permission?.status === 'denied' && !canRequestAgain))
     return null;
   return (
     <>
