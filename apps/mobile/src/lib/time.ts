@@ -1,4 +1,6 @@
 import { MINUTE } from '@porchlight/contract/limits';
+import { timeZoneInput } from '@porchlight/contract/typed-input';
+import zones from '@vvo/tzdb/raw-time-zones.json';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
@@ -26,13 +28,19 @@ export function phoneTimeZone(): string {
   return dayjs.tz.guess();
 }
 
+/** Hermes throws for a zone that the phone's own data lacks, such as Europe/Kyiv before 2022, so an alias may be needed. */
+function getSupportedZoneName(timeZone: string): string {
+  const aliases = zones.find(zone => zone.group.includes(timeZone))?.group ?? [];
+  return [timeZone, ...aliases].find(name => timeZoneInput.safeParse(name).success) ?? timeZone;
+}
+
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
 /** dayjs's own `tz()` has the engine parse a US date in the phone's zone, which is an hour off where that zone skips one. */
 export function formatInZone(instant: string | number, timeZone: string, pattern: string): string {
   const clock = wallClocks.get(timeZone)
     ?? new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: getSupportedZoneName(timeZone),
       hour12: false,
       year: 'numeric',
       month: '2-digit',
