@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { TextInstance, ViewInstance } from 'react-native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { SheetScrollView } from './sheet-scroll-view';
 import { useSheetStack } from './sheet-stack';
 import { Text } from './text';
 
@@ -42,7 +43,8 @@ export function SheetContent({ id, title, onClose, fill, footer, children }: She
       AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
   }, []);
 
-  const isFooterPinned = fill || maxHeight - paddingBottom >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  // An unpinned footer scrolls with the content. With `fill`, it is hidden until the keyboard closes.
+  const isFooterPinned = maxHeight - paddingBottom >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const hasFooter = Boolean(footer);
   return (
     <View
@@ -70,10 +72,10 @@ export function SheetContent({ id, title, onClose, fill, footer, children }: She
       </View>
       {fill && <View className="flex-1 gap-3 px-4 pt-2">{children}</View>}
       {!fill && (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerClassName="gap-4 px-4 pt-2 pb-4">
+        <SheetScrollView>
           {children}
           {hasFooter && !isFooterPinned && <View className="gap-2.5">{footer}</View>}
-        </ScrollView>
+        </SheetScrollView>
       )}
       {hasFooter && isFooterPinned && <View className="gap-2.5 px-4 pt-2 pb-4">{footer}</View>}
     </View>
