@@ -1,3 +1,4 @@
+export { FormFooter } from './form-footer';
 export { Grid, TwoPane } from './grid';
 export { Screen, ScreenBody, ScreenFooter } from './screen';
 export { ScreenIntro } from './screen-intro';

@@ -1,8 +1,8 @@
 import type { ScreenProps } from '@/navigation/feature';
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenBody, ScreenFooter } from '@/components/layout';
-import { Button, Card, ErrorText, Section, toast } from '@/components/ui';
+import { FormFooter, Screen, ScreenBody } from '@/components/layout';
+import { Button, Card, Section, toast } from '@/components/ui';
 import { useWrite } from '@/lib/api/hooks';
 import { useScreenForm } from '@/lib/use-screen-form';
 import { useUser } from '@/stores/session-store';
@@ -35,10 +35,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         </Section>
         <Button compact variant="plain" label={t('auth:signIn.forgot')} onPress={() => navigation.replace('ForgotPassword', { email })} />
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={formError} />
-        <Button label={t('savePassword')} loading={saving} onPress={submit} />
-      </ScreenFooter>
+      <FormFooter error={formError} label={t('savePassword')} loading={saving} onPress={submit} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenBody, ScreenFooter, ScreenIntro } from '@/components/layout';
-import { Button, Card, ErrorState, ErrorText, Row, RowGroup, Skeleton, toast } from '@/components/ui';
+import { FormFooter, Screen, ScreenBody, ScreenIntro } from '@/components/layout';
+import { Card, ErrorState, Row, RowGroup, Skeleton, toast } from '@/components/ui';
 import { useRead, useWrite } from '@/lib/api/hooks';
 import { endSession } from '@/lib/session';
 import { useWriteForm } from '@/lib/use-write-form';
@@ -53,10 +53,7 @@ export function DeleteAccountScreen() {
           <form.Field name="password">{field => <CurrentPasswordField field={field} {...getInputProps('password')} enterKeyHint="done" />}</form.Field>
         </Card>
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={formError} />
-        <Button variant="danger" label={t('delete.submit')} loading={saving} onPress={submit} />
-      </ScreenFooter>
+      <FormFooter error={formError} variant="danger" label={t('delete.submit')} loading={saving} onPress={submit} />
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import type { ScreenProps } from '@/navigation/feature';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen, ScreenBody, ScreenFooter, TwoPane, useIsTwoPane } from '@/components/layout';
-import { Button, EmptyState, ErrorText, FieldError, FormTextField } from '@/components/ui';
+import { FormFooter, Screen, ScreenBody, TwoPane, useIsTwoPane } from '@/components/layout';
+import { EmptyState, FieldError, FormTextField } from '@/components/ui';
 import { ConnectionBanner } from '@/features/home/components/connection-banner';
 import { useCanSave } from '@/stores/connection-store';
 import { useSnapshot } from '@/stores/home-store';
@@ -39,10 +39,7 @@ function SceneForm({ scene }: { scene?: Scene }) {
           {scene && <DeleteSceneButton scene={scene} onDeleted={closeEditor} />}
         </TwoPane>
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={formError} />
-        <Button label={t('common:save')} loading={saving} disabled={!canSave} onPress={submit} />
-      </ScreenFooter>
+      <FormFooter error={formError} label={t('common:save')} loading={saving} disabled={!canSave} onPress={submit} />
     </>
   );
 }

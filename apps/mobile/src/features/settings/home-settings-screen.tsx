@@ -1,7 +1,7 @@
 import { homeRoutes } from '@porchlight/contract/homes';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenBody, ScreenFooter } from '@/components/layout';
-import { Button, Card, ErrorText, FormTextField } from '@/components/ui';
+import { FormFooter, Screen, ScreenBody } from '@/components/layout';
+import { Card, FormTextField } from '@/components/ui';
 import { LocationSection } from '@/features/hub-setup/components/location-section';
 import { useHome } from '@/stores/home-store';
 import { useHomeForm } from './use-home-form';
@@ -34,10 +34,7 @@ export function HomeSettingsScreen() {
         </Card>
         <LocationSection form={form} getInputProps={getInputProps} />
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={formError} />
-        <Button label={t('common:save')} loading={saving} onPress={submit} />
-      </ScreenFooter>
+      <FormFooter error={formError} label={t('common:save')} loading={saving} onPress={submit} />
     </Screen>
   );
 }

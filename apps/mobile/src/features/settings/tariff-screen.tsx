@@ -1,8 +1,8 @@
 import { currencyInput, tariffInput } from '@porchlight/contract/typed-input';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Screen, ScreenBody, ScreenFooter, ScreenIntro } from '@/components/layout';
-import { Button, Card, ErrorText, FormTextField } from '@/components/ui';
+import { FormFooter, Screen, ScreenBody, ScreenIntro } from '@/components/layout';
+import { Card, FormTextField } from '@/components/ui';
 import { useHome } from '@/stores/home-store';
 import { useHomeForm } from './use-home-form';
 
@@ -36,10 +36,7 @@ export function TariffScreen() {
           </form.Field>
         </Card>
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={formError} />
-        <Button label={t('common:save')} loading={saving} onPress={submit} />
-      </ScreenFooter>
+      <FormFooter error={formError} label={t('common:save')} loading={saving} onPress={submit} />
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { AutomationType } from '../automation-types';
 import type { AutomationForm } from './use-automation-form';
 import { useTranslation } from 'react-i18next';
-import { ScreenBody, ScreenFooter } from '@/components/layout';
-import { Button, EmptyState, ErrorText, Notice } from '@/components/ui';
+import { FormFooter, ScreenBody } from '@/components/layout';
+import { Button, EmptyState, Notice } from '@/components/ui';
 import { ConnectionBanner } from '@/features/home/components/connection-banner';
 import { useCanSave } from '@/stores/connection-store';
 
@@ -32,10 +32,7 @@ export function EditorLayout<Values>({ type, automation, form, children }: Edito
           <Button variant="danger" icon="trash-can-outline" label={t(`${type}.delete`)} loading={form.isDeleting} disabled={!canSave} onPress={() => form.confirmDelete(automation.id)} />
         )}
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorText message={validationSummary ?? form.saveError} />
-        <Button label={t('common:save')} loading={form.isSaving} disabled={!canSave} onPress={form.submit} />
-      </ScreenFooter>
+      <FormFooter error={validationSummary ?? form.saveError} label={t('common:save')} loading={form.isSaving} disabled={!canSave} onPress={form.submit} />
     </>
   );
 }
