@@ -15,6 +15,7 @@ export type ChartGeometry = {
 export const PLOT_INSET = 8;
 const MAX_STEP_COUNT = 4;
 const MIN_AXIS_MAXIMUM = 0.004;
+const NO_USAGE_AXIS_MAXIMUM = 1;
 
 /** Multiples of 1, 2 or 5 times a power of ten, from zero to at least `maxValue`. */
 function getTickValues(maxValue: number): number[] {
@@ -27,7 +28,7 @@ function getTickValues(maxValue: number): number[] {
 }
 
 export function buildChartGeometry(values: (number | null)[], width: number, height: number): ChartGeometry {
-  const tickValues = getTickValues(Math.max(...values.map(value => value ?? 0)));
+  const tickValues = getTickValues(Math.max(...values.map(value => value ?? 0)) || NO_USAGE_AXIS_MAXIMUM);
   const baseline = height - PLOT_INSET;
   const getY = (value: number) => baseline - value / Math.max(...tickValues) * (height - 2 * PLOT_INSET);
   const slotWidth = width / values.length;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DEVICE_ICONS } from '@/components/art/device-icons';
 import { PickSheet } from '@/components/ui';
 import { useRoomName } from '@/features/devices/use-room-name';
-import { useSnapshot } from '@/stores/home-store';
+import { useSortedDevices } from '@/features/devices/use-sorted-devices';
 
 const ALL_DEVICES = '';
 
@@ -11,7 +11,7 @@ type DeviceFilterSheetProps = { deviceId: string | undefined; onPick: (deviceId:
 
 export function DeviceFilterSheet({ deviceId = ALL_DEVICES, onPick, onClose }: DeviceFilterSheetProps) {
   const { t } = useTranslation('activity');
-  const devices = useSnapshot(snapshot => snapshot.devices);
+  const devices = useSortedDevices();
   const getRoomName = useRoomName();
   const options: PickOption<string>[] = [
     {
@@ -20,14 +20,12 @@ export function DeviceFilterSheet({ deviceId = ALL_DEVICES, onPick, onClose }: D
       icon: 'devices',
       tone: 'neutral',
     },
-    ...devices
-      .map(device => ({
-        ...DEVICE_ICONS[device.type],
-        value: device.id,
-        label: device.name,
-        detail: getRoomName(device),
-      }))
-      .sort((first, second) => first.label.localeCompare(second.label)),
+    ...devices.map(device => ({
+      ...DEVICE_ICONS[device.type],
+      value: device.id,
+      label: device.name,
+      detail: getRoomName(device),
+    })),
   ];
   return <PickSheet title={t('filter.device')} options={options} value={deviceId} onPick={value => onPick(value || undefined)} onClose={onClose} />;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DEVICE_ICONS } from '@/components/art/device-icons';
 import { ChoiceRow, ErrorText, PickSheet, Row, RowGroup, Section } from '@/components/ui';
 import { useRoomName } from '@/features/devices/use-room-name';
-import { useSnapshot } from '@/stores/home-store';
+import { useSortedDevices } from '@/features/devices/use-sorted-devices';
 import { EVENT_ICONS } from '../automation-types';
 import { SENSOR_EVENTS } from './form-values';
 import { MinutesRow } from './picker-rows';
@@ -17,7 +17,7 @@ export function TriggerFields({ form: { values, errors, setValues } }: { form: A
   const { t } = useTranslation('automations');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const getRoomName = useRoomName();
-  const sensors = useSnapshot(snapshot => snapshot.devices).filter(device => device.type in SENSOR_EVENTS);
+  const sensors = useSortedDevices().filter(device => device.type in SENSOR_EVENTS);
   const sensor = sensors.find(({ id }) => id === values.sensorId);
   const sensorOptions = sensors.map(device => ({
     value: device.id,

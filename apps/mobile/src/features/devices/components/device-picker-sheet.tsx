@@ -2,10 +2,8 @@ import type { DeviceType } from '@porchlight/contract/devices';
 import { useTranslation } from 'react-i18next';
 import { DevicePicture } from '@/components/art/device-picture';
 import { MultiPickSheet } from '@/components/ui';
-import { useSnapshot } from '@/stores/home-store';
 import { useRoomName } from '../use-room-name';
-
-const collator = new Intl.Collator(undefined, { numeric: true });
+import { useSortedDevices } from '../use-sorted-devices';
 
 type DevicePickerSheetProps = {
   open?: boolean;
@@ -18,7 +16,7 @@ type DevicePickerSheetProps = {
 
 function OpenDevicePicker({ types, ...sheet }: DevicePickerSheetProps) {
   const { t } = useTranslation('devices');
-  const devices = useSnapshot(snapshot => snapshot.devices);
+  const devices = useSortedDevices();
   const roomName = useRoomName();
   const options = devices
     .filter(device => types.includes(device.type))
@@ -27,8 +25,7 @@ function OpenDevicePicker({ types, ...sheet }: DevicePickerSheetProps) {
       label: device.name,
       detail: roomName(device),
       leading: <DevicePicture type={device.type} state={device.state} size={36} />,
-    }))
-    .sort((first, second) => collator.compare(first.detail, second.detail) || collator.compare(first.label, second.label));
+    }));
   return <MultiPickSheet {...sheet} options={options} emptyText={t('picker.empty')} />;
 }
 

@@ -4,7 +4,7 @@ import type { Marker } from './chart-canvas';
 import { MINUTE } from '@porchlight/contract/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { twMerge } from 'tailwind-merge';
 import { useIsTwoPane } from '@/components/layout';
@@ -19,6 +19,8 @@ import { TimeAxis, ValueAxis } from './chart-axes';
 const ChartCanvas = lazySkia(() => import('./chart-canvas'));
 
 const PLOT_HEIGHTS = { onePane: 168, twoPane: 280 };
+/** Keeps the plot and its selected value on screen together on a phone in landscape. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
 
 /** Marks the selected point, incomplete points, and isolated points, which have no line. */
 function buildMarkers({ points }: ChartGeometry, incompleteFlags: boolean[], selectedIndex: number): Marker[] {
@@ -40,9 +42,10 @@ export function UsageChart({ series, period }: { series: UsagePoint[]; period: P
   const { t } = useTranslation('power');
   const { timeZone } = useHome();
   const now = useServerNow(MINUTE);
-  const height = PLOT_HEIGHTS[useIsTwoPane()
+  const preferredHeight = PLOT_HEIGHTS[useIsTwoPane()
     ? 'twoPane'
     : 'onePane'];
+  const height = Math.min(preferredHeight, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
   const [width, setWidth] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState<number>();
 
