@@ -25,7 +25,7 @@ export function Header({ title, left, right }: HeaderProps) {
           : left}
       </View>
       <View className="max-w-[64%] shrink">
-        <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.5} className="text-center">{title}</Text>
+        <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.3} className="text-center">{title}</Text>
       </View>
       <View className="min-w-11 flex-1 flex-row justify-end gap-2">{right}</View>
     </View>
