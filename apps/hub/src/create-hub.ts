@@ -125,7 +125,7 @@ export function createHub(options: HubOptions): Hub {
     pairing: news => events.emit('pairing', news),
     joined: network.joined,
     left: availability.left,
-    powered: ieee => devices.of(ieee).forEach(device => events.emit('powered', device)),
+    powered: ieee => devices.listByIeee(ieee).forEach(device => events.emit('powered', device)),
     heard: availability.heard,
     readings: createReadingsHandler(context, sender),
   });

@@ -1,6 +1,6 @@
 import type { Route } from './route';
 import * as z from 'zod';
-import { instantParam, optionalParam } from './query-params';
+import { createOptionalParam, instantParam } from './query-params';
 import { idSchema, instantSchema } from './values';
 
 /** Includes `start` and excludes `end`. */
@@ -35,9 +35,9 @@ export const energyRoutes = {
     summary: 'Hourly energy samples, oldest first. An hour without a sample is omitted',
     access: 'member',
     query: z.object({
-      from: optionalParam(instantParam).describe('The earliest `hourStart`. By default, the start of the 30 local days that end at `to`'),
-      to: optionalParam(instantParam).describe('Exclusive. By default, the end of the home\'s current day'),
-      deviceId: optionalParam(idSchema),
+      from: createOptionalParam(instantParam).describe('The earliest `hourStart`. By default, the start of the 30 local days that end at `to`'),
+      to: createOptionalParam(instantParam).describe('Exclusive. By default, the end of the home\'s current day'),
+      deviceId: createOptionalParam(idSchema),
     }),
     response: z.object({
       samples: z.array(z.object({

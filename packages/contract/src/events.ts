@@ -1,6 +1,6 @@
 import type { Route } from './route';
 import * as z from 'zod';
-import { instantParam, optionalParam } from './query-params';
+import { createOptionalParam, instantParam } from './query-params';
 import { idSchema, instantSchema, sourceSchema } from './values';
 
 export const eventKindSchema = z.enum([
@@ -55,11 +55,11 @@ export const eventRoutes = {
     summary: 'A page of the last 30 days of events, newest first',
     access: 'member',
     query: z.object({
-      before: optionalParam(z.union([instantParam, idSchema], 'Give `before` as an ISO 8601 time or an event id'))
+      before: createOptionalParam(z.union([instantParam, idSchema], 'Give `before` as an ISO 8601 time or an event id'))
         .describe('Only events older than this time, or than the event with this id'),
-      deviceId: optionalParam(idSchema),
-      kind: optionalParam(z.string().toLowerCase().pipe(eventKindSchema)),
-      limit: optionalParam(z.coerce.number<number>().int().min(1).max(500))
+      deviceId: createOptionalParam(idSchema),
+      kind: createOptionalParam(z.string().toLowerCase().pipe(eventKindSchema)),
+      limit: createOptionalParam(z.coerce.number<number>().int().min(1).max(500))
         .describe('50 by default. A page also holds the events that share the time of its last one'),
     }),
     response: z.object({

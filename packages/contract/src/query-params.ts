@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { instantSchema } from './values';
 
 /** A blank value, as in `?kind=`, counts as omitted. */
-export function optionalParam<Schema extends z.ZodType>(schema: Schema) {
+export function createOptionalParam<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess((value: z.input<Schema>) => (typeof value === 'string'
     ? value.trim() || undefined
     : value), schema.optional()).optional();

@@ -19,7 +19,7 @@ export function watchAvailability(context: HubContext) {
   let vouchedAt = 0;
 
   function setOnline(ieee: string, value: boolean): void {
-    for (const device of devices.of(ieee)) {
+    for (const device of devices.listByIeee(ieee)) {
       if (device.state.online === value)
         continue;
       report(context, device, {

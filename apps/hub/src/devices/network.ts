@@ -28,14 +28,14 @@ export function createNetwork(context: HubContext, availability: Availability) {
     const { ieee, product } = node;
     if (store.own.get('networkStale') || removals.has(ieee))
       return;
-    if (devices.byKey.size - devices.of(ieee).length + node.endpoints.length > LIMITS.devicesPerHub) {
+    if (devices.byKey.size - devices.listByIeee(ieee).length + node.endpoints.length > LIMITS.devicesPerHub) {
       events.emit('pairing', { ieee, product, status: 'full' });
       radio.remove(ieee).catch(error => log.warn(`Could not turn ${ieee} away: ${String(error)}`));
       return;
     }
     devices.put(node);
     tell('joined', node);
-    for (const device of devices.of(ieee)) {
+    for (const device of devices.listByIeee(ieee)) {
       device.state = {};
       events.emit('powered', device);
     }

@@ -41,21 +41,21 @@ export function createRegistry({ store, events }: Pick<HubContext, 'store' | 'ev
   }
 
   const at = (address: Address): Device | undefined => devices.get(addressKey(address));
-  const of = (ieee: string): readonly Device[] => devicesByIeee.get(ieee) ?? [];
+  const listByIeee = (ieee: string): readonly Device[] => devicesByIeee.get(ieee) ?? [];
   nodes.forEach(indexNode);
 
   return {
     at,
-    of,
+    listByIeee,
     byKey: devices as ReadonlyMap<string, Device>,
     nodes: nodes as ReadonlyMap<string, RadioNode>,
     put(node: RadioNode): void {
-      of(node.ieee).filter(({ address }) => !node.endpoints.some(({ endpoint }) => endpoint === address.endpoint)).forEach(forget);
+      listByIeee(node.ieee).filter(({ address }) => !node.endpoints.some(({ endpoint }) => endpoint === address.endpoint)).forEach(forget);
       nodes.set(node.ieee, node);
       indexNode(node);
     },
     remove(ieee: string): void {
-      of(ieee).forEach(forget);
+      listByIeee(ieee).forEach(forget);
       devicesByIeee.delete(ieee);
       nodes.delete(ieee);
     },

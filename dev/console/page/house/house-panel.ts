@@ -8,7 +8,7 @@ import { repeat } from 'lit-html/directives/repeat.js';
 import { when } from 'lit-html/directives/when.js';
 import { act, read } from '../api';
 import { deviceCard } from './device-card';
-import { clockCard, commandsCard, faultsCard, labelCard, loginsCard, newDeviceCard } from './side-cards';
+import { commandsCard, faultsCard, labelCard, loginsCard, newDeviceCard, renderClockCard } from './side-cards';
 
 const GROUPS: Record<string, DeviceView['type'][]> = {
   'Lights': ['light'],
@@ -51,7 +51,7 @@ async function hubView(hubId: string) {
     read<Welcome>('/welcome'),
   ]);
   const controlCards = [
-    clockCard(Date.parse(clock.now), hub.timeZone),
+    renderClockCard(Date.parse(clock.now), hub.timeZone),
     newDeviceCard(hub),
     faultsCard(hub),
     commandsCard(hub),

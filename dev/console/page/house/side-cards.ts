@@ -59,7 +59,7 @@ function parseLocalTime(value: string, timeZone: string): number {
   return inZone(Date.parse(`${value}Z`), 'UTC').toPlainDateTime().toZonedDateTime(timeZone).epochMilliseconds;
 }
 
-export function clockCard(now: number, timeZone: string) {
+export function renderClockCard(now: number, timeZone: string) {
   const setClock = (time: number) => act('PUT', '/clock', { now: time });
   return html`
     <section class="card" aria-label="Clock">

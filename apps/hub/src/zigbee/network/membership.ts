@@ -20,7 +20,7 @@ export type Membership = {
   watch: () => void;
   remove: (ieee: string) => void;
   /** Sends a leave request to every removed or unsupported device that is still on the network. */
-  evictUnwanted: () => void;
+  removeMarkedDevices: () => void;
 };
 
 type JoinPolicy = {
@@ -55,8 +55,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
   }
 
   /** Its record stays until it has gone, so that one which is asleep or unpowered is told when it is next heard. */
-  function markUnwanted(device: Models.Device): void {
-    device.meta.unwanted = true;
+  function markForRemoval(device: Models.Device): void {
+    device.meta.pendingRemoval = true;
     device.save();
   }
 
@@ -64,7 +64,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     if (evicting.has(device))
       return;
     evicting.add(device);
-    traffic.runLast(device, async () => device.meta.unwanted && device.removeFromNetwork())
+    traffic.runLast(device, async () => device.meta.pendingRemoval && device.removeFromNetwork())
       .catch(err => log.info({
         err,
         ieee: ieeeOf(device),
@@ -90,7 +90,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     const turn = Symbol('admission');
     const isOvertaken = (): boolean => lifetime.isOver() || device.isDeleted || admitting.get(device) !== turn;
     admitting.set(device, turn);
-    delete device.meta.unwanted;
+    delete device.meta.pendingRemoval;
     delete device.meta.setUp;
     departedAddresses.delete(device.ieeeAddr);
     const node = await define(device);
@@ -103,7 +103,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     if (isOvertaken())
       return;
     if (node.parts.length === 0) {
-      markUnwanted(device);
+      markForRemoval(device);
       listener.pairing({ ieee, status: 'unsupported', product });
       return;
     }
@@ -142,7 +142,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     async load() {
       // One whose second interview failed is still the device that it was.
       const devices = controller.getDevicesIterator(({ type, meta, interviewState }) =>
-        type !== 'Coordinator' && !meta.unwanted && (interviewState === 'SUCCESSFUL' || Boolean(meta.setUp)));
+        type !== 'Coordinator' && !meta.pendingRemoval && (interviewState === 'SUCCESSFUL' || Boolean(meta.setUp)));
       await Promise.all([...devices].map(async (device) => {
         try {
           const node = await define(device);
@@ -185,7 +185,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
         if (reason === 'deviceJoined' && isPairing() && device.interviewState === 'SUCCESSFUL')
           admitAgain(device).catch(err => fail(device, err));
         // While the network is open it would only join again.
-        else if (device.meta.unwanted && !isPairing())
+        else if (device.meta.pendingRemoval && !isPairing())
           evict(device);
       });
       controller.on('deviceLeave', (device) => {
@@ -203,14 +203,14 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       if (!device || device.type === 'Coordinator')
         return;
       admitting.delete(device);
-      markUnwanted(device);
+      markForRemoval(device);
       evict(device);
     },
 
-    evictUnwanted() {
+    removeMarkedDevices() {
       if (!isPairing()) {
         [
-          ...controller.getDevicesIterator(({ meta }) => Boolean(meta.unwanted)),
+          ...controller.getDevicesIterator(({ meta }) => Boolean(meta.pendingRemoval)),
         ].forEach(evict);
       }
     },

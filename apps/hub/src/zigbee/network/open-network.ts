@@ -66,7 +66,7 @@ export async function openNetwork(options: NetworkOptions, listener: RadioListen
     ensureConfigured: createConfigurer(session),
   };
   const membership = createMembership(session, upkeep, { isPairing, departedAddresses });
-  joinWindow = createJoinWindow(session, membership.evictUnwanted);
+  joinWindow = createJoinWindow(session, membership.removeMarkedDevices);
   await membership.load();
 
   return {
@@ -79,7 +79,7 @@ export async function openNetwork(options: NetworkOptions, listener: RadioListen
       membership.watch();
       lifetime.after(CATCH_UP_DELAY, () => {
         session.nodes.forEach(upkeep.readBacks.everything);
-        membership.evictUnwanted();
+        membership.removeMarkedDevices();
       });
     },
     permitJoin: joinWindow.permitJoin,

@@ -23,11 +23,11 @@ it.each([
 });
 
 it('returns #rrggbb for every light state', () => {
-  const nullableInteger = (min, max) => fc.option(fc.integer({ min, max }));
+  const createNullableInteger = (min, max) => fc.option(fc.integer({ min, max }));
   const states = fc.record({
-    hue: nullableInteger(0, 359),
-    sat: nullableInteger(0, 100),
-    ctKelvin: nullableInteger(2200, 6500),
+    hue: createNullableInteger(0, 359),
+    sat: createNullableInteger(0, 100),
+    ctKelvin: createNullableInteger(2200, 6500),
   });
   fc.assert(fc.property(states, (state) => {
     expect(lightColour(state)).toMatch(/^#[0-9a-f]{6}$/);

@@ -14,7 +14,7 @@ import { createPasswordVerifier } from './passwords';
 import { pruneExpiredSessionsAndCodes } from './prune';
 import { createSignIn, createSignUp } from './sign-in';
 import { sessions, users } from './tables';
-import { getUser, userRecord } from './user-record';
+import { getUser, toUserRecord } from './user-record';
 
 export function addAccounts(api: Api, ctx: Context): void {
   const { serve } = api;
@@ -51,14 +51,14 @@ export function addAccounts(api: Api, ctx: Context): void {
         .orderBy(memberships.joinedAt),
     ]);
     return {
-      user: userRecord(user),
+      user: toUserRecord(user),
       homes: ownHomes,
     };
   });
 
   serve(accountRoutes.changeProfile, async ({ caller, body }) => {
     const rows = await ctx.db.update(users).set({ name: body.displayName }).where(eq(users.id, caller.userId)).returning();
-    return userRecord(found(rows, 'Account'));
+    return toUserRecord(found(rows, 'Account'));
   });
 
   serve(accountRoutes.previewDeletion, async ({ caller }) => ({ homes: await listSolelyOwnedHomes(ctx.db, caller.userId) }));

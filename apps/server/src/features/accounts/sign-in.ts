@@ -6,18 +6,18 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '../../http/errors';
 import { sharedRateLimit } from '../../http/rate-limit';
 import { users } from './tables';
-import { userRecord } from './user-record';
+import { toUserRecord } from './user-record';
 
 type Login = { email: string; password: string };
 export type Session = { token: string; user: User };
 
-function sessionOf(answer: { headers: Headers; response: { user: Parameters<typeof userRecord>[0] } }): Session {
+function sessionOf(answer: { headers: Headers; response: { user: Parameters<typeof toUserRecord>[0] } }): Session {
   const token = answer.headers.get('set-auth-token');
   if (!token)
     throw new Error('No session was opened');
   return {
     token,
-    user: userRecord(answer.response.user),
+    user: toUserRecord(answer.response.user),
   };
 }
 

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { found } from '../../http/errors';
 import { users } from './tables';
 
-export function userRecord(row: Pick<UserRow, 'id' | 'email' | 'emailVerified' | 'name' | 'createdAt'>): User {
+export function toUserRecord(row: Pick<UserRow, 'id' | 'email' | 'emailVerified' | 'name' | 'createdAt'>): User {
   return {
     id: row.id,
     email: row.email,
