@@ -2,9 +2,20 @@ import type { AppMessages } from '@porchlight/contract/app-socket';
 import type { Device } from '@porchlight/contract/devices';
 import type { Snapshot } from '@porchlight/contract/homes';
 import type { HubStatus } from '@porchlight/contract/hubs';
+import type { StatePatch } from '@porchlight/domain/device-state';
 import { patchFromReading } from '@porchlight/domain/device-state';
 
 type Report = AppMessages['report'];
+
+export function applyStatePatch(device: Device, patch: StatePatch & { updatedAt?: string }): Device {
+  return {
+    ...device,
+    state: {
+      ...device.state,
+      ...patch,
+    },
+  };
+}
 
 function reported(device: Device, report: Report): Device {
   if (report.attr === 'online' || report.attr === 'battery') {
@@ -14,14 +25,7 @@ function reported(device: Device, report: Report): Device {
   }
   const patch = patchFromReading(report);
   return patch
-    ? {
-        ...device,
-        state: {
-          ...device.state,
-          ...patch,
-          updatedAt: report.ts,
-        },
-      }
+    ? applyStatePatch(device, { ...patch, updatedAt: report.ts })
     : device;
 }
 

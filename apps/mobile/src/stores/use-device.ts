@@ -1,8 +1,8 @@
 import type { Device } from '@porchlight/contract/devices';
-import type { StatePatch } from '@porchlight/domain/device-state';
 import { useShallow } from 'zustand/react/shallow';
 import { useSnapshot } from './home-store';
 import { useOverlay } from './overlay-store';
+import { applyStatePatch } from './snapshot-changes';
 
 const indexes = new WeakMap<Device[], Map<string, Device>>();
 
@@ -13,20 +13,10 @@ function indexOf(devices: Device[]): Map<string, Device> {
   return index;
 }
 
-function promised(device: Device, patch: StatePatch | undefined): Device {
-  return patch
-    ? {
-        ...device,
-        state: {
-          ...device.state,
-          ...patch,
-        },
-      }
-    : device;
-}
-
 export function useDevice(id: string | null | undefined): Device | undefined {
   const device = useSnapshot(snapshot => indexOf(snapshot.devices).get(id ?? ''));
   const patch = useOverlay(useShallow(overlay => overlay[id ?? '']));
-  return device && promised(device, patch);
+  return device && patch
+    ? applyStatePatch(device, patch)
+    : device;
 }
