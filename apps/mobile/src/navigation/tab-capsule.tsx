@@ -61,7 +61,7 @@ export function TabCapsule({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable key={route.key} role="tab" aria-label={t(`tabs.${name}`)} aria-selected={selected} haptic="select" className="items-center justify-center" style={{ width: tabWidth }} onPress={() => open(route)}>
               <Icon name={selected ? TABS[name].selectedIcon : TABS[name].icon} size={24} colour={selected ? 'on-accent' : 'ink'} />
-              <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} className={twMerge('font-medium text-[10px] leading-[14px] tracking-tight', isNarrow && 'tracking-tighter', selected && 'text-on-accent')}>{t(`tabs.${name}`)}</Text>
+              <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1} className={twMerge('font-medium text-[10px] leading-[14px] tracking-tight', isNarrow && 'tracking-tighter', selected && 'text-on-accent')}>{t(`tabs.${name}`)}</Text>
             </Touchable>
           );
         })}

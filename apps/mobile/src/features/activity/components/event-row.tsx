@@ -26,12 +26,14 @@ export function EventRow({ row: { event, isFirstOfDay, isLastOfDay } }: { row: E
       <IconDisc {...TOPIC_ICONS[event.topic]} size={40} />
       <View className="flex-1">
         <Text variant="row">{event.summary}</Text>
-        <Text variant="secondary">
-          {event.actor
-            ? t('actor', { context: source, name: event.actor })
-            : t(`sources.${source}`)}
-        </Text>
-        {isNarrow && time}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="secondary" className="shrink">
+            {event.actor
+              ? t('actor', { context: source, name: event.actor })
+              : t(`sources.${source}`)}
+          </Text>
+          {isNarrow && time}
+        </View>
       </View>
       {!isNarrow && time}
     </>
