@@ -33,7 +33,20 @@ const LACKS: Record<Setting['cluster'], string> = {
   offAfter: 'be switched',
 };
 
-const findDevice = prepared(db => db.select().from(devices).where(and(eq(devices.id, sql.placeholder('id')), eq(devices.homeId, sql.placeholder('homeId')))));
+const findDevice = prepared(db => db
+  .select({
+    zigbeeIeee: devices.zigbeeIeee,
+    endpoint: devices.endpoint,
+    name: devices.name,
+    type: devices.type,
+    capabilities: devices.capabilities,
+    ctRange: devices.ctRange,
+    powerOnChoices: devices.powerOnChoices,
+    canIdentify: devices.canIdentify,
+    protected: devices.protected,
+  })
+  .from(devices)
+  .where(and(eq(devices.id, sql.placeholder('id')), eq(devices.homeId, sql.placeholder('homeId')))));
 
 async function planSetting({ tx, home, source }: Scope, { deviceId, confirmed, ...setting }: Extract<CommandInput, { deviceId: string }>): Promise<Plan> {
   const device = found(await findDevice(tx).execute({ id: deviceId, homeId: home.id }), 'Device');

@@ -21,13 +21,14 @@ const selectHomesForUpdate = prepared(db => db
   .orderBy(homes.id)
   .for('no key update'));
 
+// Correlated subqueries use an index even in a plan that was made while the tables were small.
 const findDevices = prepared(db => db.select().from(devices).where(sql`${devices.id} = any(array(
   select unnest(array(select id from devices where zigbee_ieee = address.ieee and home_id = (select id from homes where hub_id = address.hub_id)))
     from unnest(${createArrayPlaceholder('hubIds', 'text')}, ${createArrayPlaceholder('ieees', 'text')}) as address(hub_id, ieee)
   union all
-  select unnest(targets) from commands where id = any(${createArrayPlaceholder('commandIds', 'uuid')})))`));
+  select unnest((select targets from commands where id = command_id)) from unnest(${createArrayPlaceholder('commandIds', 'uuid')}) as command_id))`));
 
-const findCommands = prepared(db => db
+const findCommand = prepared(db => db
   .select({
     id: commands.id,
     homeId: commands.homeId,
@@ -42,7 +43,7 @@ const findCommands = prepared(db => db
   })
   .from(commands)
   .leftJoin(users, eq(users.id, commands.userId))
-  .where(sql`${commands.id} = any(${createArrayPlaceholder('commandIds', 'uuid')})`));
+  .where(eq(commands.id, sql.placeholder('id'))));
 
 const saveDevices = prepared(db => db
   .update(devices)
@@ -91,17 +92,18 @@ export async function loadRecords(tx: Queries, deliveries: Delivery[]) {
   const entries = deliveries.flatMap(delivery => delivery.items).map(item => item.entry);
   const commandIds = entries.filter(entry => entry.type === 'outcome').map(entry => entry.cmdId);
 
-  const [deviceRows, commandRows] = await Promise.all([
+  const [deviceRows, ...commandResults] = await Promise.all([
     findDevices(tx).execute({
       hubIds: addresses.map(address => address.hubId),
       ieees: addresses.map(address => address.ieee),
       commandIds,
     }),
-    commandIds.length > 0
-      ? findCommands(tx).execute({ commandIds })
-      : [],
+    ...commandIds.map(id => findCommand(tx).execute({ id })),
   ]);
-  return { deviceRows, commandRows };
+  return {
+    deviceRows,
+    commandRows: commandResults.flat(),
+  };
 }
 
 export async function saveRecords(tx: Queries, intakes: Intake[]): Promise<void> {
