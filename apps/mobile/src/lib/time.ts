@@ -28,10 +28,15 @@ export function phoneTimeZone(): string {
   return dayjs.tz.guess();
 }
 
-/** Hermes throws for a zone that the phone's own data lacks, such as Europe/Kyiv before 2022, so an alias may be needed. */
+/** Hermes throws for a zone that is newer than the phone's data. An alias replaces it, or else a zone with the same standard time. */
 function getSupportedZoneName(timeZone: string): string {
-  const aliases = zones.find(zone => zone.group.includes(timeZone))?.group ?? [];
-  return [timeZone, ...aliases].find(name => timeZoneInput.safeParse(name).success) ?? timeZone;
+  const { group: aliases = [], alternativeName } = zones.find(zone => zone.group.includes(timeZone)) ?? {};
+  const sameStandardTime = zones.filter(zone => zone.alternativeName === alternativeName).map(zone => zone.name);
+  return [
+    timeZone,
+    ...aliases,
+    ...sameStandardTime,
+  ].find(name => timeZoneInput.safeParse(name).success) ?? timeZone;
 }
 
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
