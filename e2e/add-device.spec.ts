@@ -7,7 +7,6 @@ import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
 
 test('acceptance 3: pairing times out after 180 s and offers Retry', async ({ page, stack, openHome }) => {
-  await page.clock.install();
   const { owner } = await openHome();
   const getPairingUntil = async () => (await owner.snapshot()).hub?.pairingUntil;
   await page.getByRole('button', { name: 'Add device' }).last().click();
@@ -15,7 +14,6 @@ test('acceptance 3: pairing times out after 180 s and offers Retry', async ({ pa
   await screenshots(page, 'add-device-searching');
 
   await stack.setClock(stack.clock.now() + TIMINGS.pairing);
-  await page.clock.setSystemTime(Date.now() + TIMINGS.pairing);
   await expect(page.getByText('No devices found')).toBeVisible();
   expect(await getPairingUntil()).toBeNull();
   await screenshots(page, 'add-device-timeout');

@@ -1,13 +1,15 @@
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { hubRoutes } from '@porchlight/contract/hubs';
-import { MINUTE, TIMINGS } from '@porchlight/contract/limits';
+import { MINUTE, SECOND, TIMINGS } from '@porchlight/contract/limits';
+import { lte } from 'drizzle-orm';
 import { isoNow } from '../../context';
 import { sharedRateLimit } from '../../http/rate-limit';
 import { editHome } from '../homes/home-change';
 import { claimHub } from './claim';
 import { releaseHub } from './release';
-import { hubOffline, instructHub } from './status';
+import { hubOffline, instructHub, noteStatus } from './status';
+import { hubs } from './tables';
 
 export function addHubs({ serve }: Api, ctx: Context): void {
   const claimsByUser = sharedRateLimit(ctx, 'claim', { points: 10, period: 15 * MINUTE });
@@ -32,4 +34,7 @@ export function addHubs({ serve }: Api, ctx: Context): void {
   }));
 
   serve(hubRoutes.remove, ({ caller }) => editHome(ctx, caller.homeId, change => releaseHub(ctx, change)));
+
+  // Sends `hub:status` to the apps when pairing times out.
+  ctx.repeat(SECOND, () => noteStatus(ctx, { pairingUntil: null }, lte(hubs.pairingUntil, isoNow(ctx))));
 }
