@@ -1,5 +1,6 @@
 import { timerRoutes } from '@porchlight/contract/automations';
 import { deviceRoutes } from '@porchlight/contract/devices';
+import { eventRoutes } from '@porchlight/contract/events';
 import { pairDevices, setUpHome } from '@porchlight/dev/homes';
 import { describe, expect, it } from 'vitest';
 import { setUpHomeWithReferences } from './support/home-with-references';
@@ -47,6 +48,16 @@ describe('changing a device', () => {
       params: { id: devices[name].id },
       body,
     })).rejects.toMatchObject({ status: 400, message });
+  });
+
+  it('puts a new name into the event of its joining', async () => {
+    const { owner } = await setUpHome(stack, {
+      devices: { Pendant: 'light' },
+    });
+    const { events } = await owner.call(eventRoutes.list, { query: {} });
+    expect(events).toMatchObject([
+      { summary: 'Pendant was added' },
+    ]);
   });
 
   it('keeps the fields that the request omits', async () => {

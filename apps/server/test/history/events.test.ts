@@ -159,7 +159,7 @@ describe('recording', () => {
     expect((await owner.call(eventRoutes.list, {
       query: { kind: 'state' },
     })).events).toMatchObject([
-      { summary: 'Lamp set to 80%', actor: 'Owner', source: 'app' },
+      { summary: 'Lamp set to 80 %', actor: 'Owner', source: 'app' },
     ]);
   });
 

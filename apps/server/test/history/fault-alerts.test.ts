@@ -107,7 +107,7 @@ describe('device faults', () => {
     for (const value of [16, 15, 18, 12])
       await home.report('Door', { attr: 'battery', value });
 
-    expect(await listAlertHeadings(stack, home.owner)).toEqual(['Door has a low battery (15%)']);
+    expect(await listAlertHeadings(stack, home.owner)).toEqual(['Door has a low battery (15 %)']);
   });
 
   it('does not alert members', async () => {

@@ -1,8 +1,10 @@
 import type { Device, deviceRoutes } from '@porchlight/contract/devices';
 import type { RouteRequest } from '@porchlight/contract/route';
 import type { HomeChange } from '../homes/home-change';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { invalid } from '../../http/errors';
+import { events } from '../events/tables';
+import { formatJoinedSummary } from '../events/wording';
 import { findOwn } from '../homes/own-record';
 import { rooms } from '../rooms/tables';
 import { scenes } from '../scenes/tables';
@@ -30,6 +32,13 @@ async function checkReferences(change: HomeChange, { roomId, targets = [], butto
     await findOwn(change, scenes, sceneId);
 }
 
+/** A device joins under its product name, which means little in Activity once the user has named it. */
+async function renameJoinedEvent({ tx }: HomeChange, { id, name }: Device): Promise<void> {
+  await tx.update(events).set({
+    summary: formatJoinedSummary(name),
+  }).where(and(eq(events.deviceId, id), eq(events.kind, 'hub'), eq(events.topic, 'joined')));
+}
+
 export async function updateDevice(change: HomeChange, id: string, input: DeviceInput): Promise<Device> {
   const before = await findOwn(change, devices, id);
   checkFit(before, input);
@@ -45,5 +54,7 @@ export async function updateDevice(change: HomeChange, id: string, input: Device
     device.naturalSince = new Date(Math.max(Date.parse(change.now), Date.parse(before.naturalSince ?? change.now) + 1)).toISOString();
   }
   await change.tx.update(devices).set(device).where(eq(devices.id, id));
+  if (device.name !== before.name)
+    await renameJoinedEvent(change, device);
   return device;
 }

@@ -41,7 +41,7 @@ export function tellSetting(name: string, setting: Setting): Telling | null {
     case 'level':
       return setting.value === 0
         ? tellSwitch(name, false)
-        : { topic: 'level', summary: `${name} set to ${setting.value}%` };
+        : { topic: 'level', summary: `${name} set to ${setting.value} %` };
     case 'color':
       return { topic: 'color', summary: `${name} changed colour` };
     case 'ct':
@@ -79,4 +79,8 @@ export function tellCause(cause: EntryOf<'firing'>['cause'], sensor = 'a sensor'
     ? 'before'
     : 'after';
   return `Timer ${Math.abs(cause.offsetMin)} min ${side} ${cause.kind}`;
+}
+
+export function formatJoinedSummary(deviceName: string): string {
+  return `${deviceName} was added`;
 }

@@ -11,6 +11,7 @@ import { addressOf } from '../devices/address';
 import { retireAddress } from '../devices/remove-device';
 import { devices } from '../devices/tables';
 import { addEvent } from '../events/store-events';
+import { formatJoinedSummary } from '../events/wording';
 import { devicesAt } from './intake';
 
 type Arrival = EntryOf<'joined' | 'described'>;
@@ -71,7 +72,7 @@ async function addDevice(intake: Intake, { node, ts }: Arrival, hardware: Hardwa
     kind: 'hub',
     source: 'sensor',
     topic: 'joined',
-    summary: `${name} was added`,
+    summary: formatJoinedSummary(name),
     at: ts,
   });
 }

@@ -59,7 +59,7 @@ function applyHealth(report: Report, device: DeviceRow): Telling | null {
     device.battery = report.value;
     device.batteryLow = report.value <= (batteryLow ? REPLACED_BATTERY_PERCENT : LOW_BATTERY_PERCENT);
     if (device.batteryLow && !batteryLow)
-      return { topic: 'lowBattery', summary: `${name} has a low battery (${report.value}%)` };
+      return { topic: 'lowBattery', summary: `${name} has a low battery (${report.value} %)` };
   }
   return null;
 }
