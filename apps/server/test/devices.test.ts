@@ -50,7 +50,7 @@ describe('changing a device', () => {
     })).rejects.toMatchObject({ status: 400, message });
   });
 
-  it('puts a new name into the event of its joining', async () => {
+  it('updates the summary of its joined event when it is renamed', async () => {
     const { owner } = await setUpHome(stack, {
       devices: { Pendant: 'light' },
     });

@@ -8,7 +8,7 @@ import { createLedger } from './ledger';
 import { advanceMeter } from './meter';
 
 // An idle meter reports hourly. Hours of a longer silence in which it did not move stay gaps.
-const LONGEST_QUIET = 65 * MINUTE;
+const MAX_METER_REPORT_INTERVAL = 65 * MINUTE;
 
 /** `undated` is what was used while the hub did not know the time. */
 type Draw = { watts: number; since: number; undated?: Usage };
@@ -26,7 +26,7 @@ export function trackEnergy(context: HubContext, availability: Availability): vo
       bookDraw(device, at);
     const { meter, usage } = advanceMeter(meters.get(device.key), { kwh, at });
     meters.set(device.key, meter);
-    if (usage && (usage.kwh > 0 || usage.to - usage.from <= LONGEST_QUIET))
+    if (usage && (usage.kwh > 0 || usage.to - usage.from <= MAX_METER_REPORT_INTERVAL))
       book(device, usage);
   }
 

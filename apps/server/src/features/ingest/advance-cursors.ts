@@ -6,7 +6,7 @@ import { outboxCursors } from './tables';
 
 const upsertCursors = prepared(db => db
   .insert(outboxCursors)
-  .select(sql`select * from json_to_recordset(${sql.placeholder('rows')}) as given("hubId" text, "runId" uuid, seq bigint)`)
+  .select(sql`select * from json_to_recordset(${sql.placeholder('rows')}) as input_rows("hubId" text, "runId" uuid, seq bigint)`)
   .onConflictDoUpdate({
     target: [outboxCursors.hubId, outboxCursors.runId],
     set: { seq: sql`greatest(${outboxCursors.seq}, excluded.seq)` },

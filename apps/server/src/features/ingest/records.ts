@@ -48,15 +48,15 @@ const findCommand = prepared(db => db
 const saveDevices = prepared(db => db
   .update(devices)
   .set({
-    online: sql`given.online`,
-    battery: sql`given.battery`,
-    batteryLow: sql`given."batteryLow"`,
-    state: sql`given.state`,
-    gesture: sql`given.gesture`,
+    online: sql`input_rows.online`,
+    battery: sql`input_rows.battery`,
+    batteryLow: sql`input_rows."batteryLow"`,
+    state: sql`input_rows.state`,
+    gesture: sql`input_rows.gesture`,
   })
-  .from(sql`json_to_recordset(${sql.placeholder('rows')}) as given(id uuid, online boolean, battery int, "batteryLow" boolean, state json, gesture json)`)
+  .from(sql`json_to_recordset(${sql.placeholder('rows')}) as input_rows(id uuid, online boolean, battery int, "batteryLow" boolean, state json, gesture json)`)
   // The planner cannot estimate the recordset's size. `ids` makes it use the primary key.
-  .where(sql`${devices.id} = given.id and ${devices.id} = any(${createArrayPlaceholder('ids', 'uuid')})`));
+  .where(sql`${devices.id} = input_rows.id and ${devices.id} = any(${createArrayPlaceholder('ids', 'uuid')})`));
 
 function listAddresses(entry: Entry): { ieee: string }[] {
   switch (entry.type) {
