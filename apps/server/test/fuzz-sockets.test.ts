@@ -3,21 +3,12 @@ import { listen } from '@porchlight/dev/client/listener';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createJoinedEntry, setUpClientHome } from '../../../bench/support/hub-client';
-import { createInvalidValueArbitrary } from './support/invalid-values';
+import { createInvalidValueArbitrary, createMutationArbitrary } from './support/invalid-values';
 import { createReportEntry } from './support/records';
 import { startSuiteStack } from './support/suite-stack';
 
 const stack = await startSuiteStack();
 const FUZZ_OPTIONS = { seed: 1, unbiased: true, endOnFailure: true };
-
-/** `template` with one value, at any depth, replaced by an invalid one. */
-function createMutationArbitrary(template, invalidValue) {
-  if (typeof template !== 'object' || template === null)
-    return invalidValue;
-  const fieldMutations = Object.keys(template).map(key =>
-    createMutationArbitrary(template[key], invalidValue).map(value => Object.assign(structuredClone(template), { [key]: value })));
-  return fc.oneof(invalidValue, ...fieldMutations);
-}
 
 function createValidEntries(device) {
   const address = { ieee: device.zigbeeIeee, endpoint: device.endpoint };

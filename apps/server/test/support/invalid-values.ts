@@ -58,3 +58,12 @@ export function createInvalidValueArbitrary(knownValues) {
     },
   );
 }
+
+/** `template` with one value, at any depth, replaced by an invalid one. */
+export function createMutationArbitrary(template, invalidValue) {
+  if (typeof template !== 'object' || template === null)
+    return invalidValue;
+  const fieldMutations = Object.keys(template).map(key =>
+    createMutationArbitrary(template[key], invalidValue).map(value => Object.assign(structuredClone(template), { [key]: value })));
+  return fc.oneof(invalidValue, ...fieldMutations);
+}
