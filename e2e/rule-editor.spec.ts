@@ -101,6 +101,17 @@ test('a time window is saved with the rule', async ({ page }) => {
   await expect(getAutomationRow(page, 'When Front door opens')).toContainText('23:00–06:00');
 });
 
+test('a wheel in a sheet applies every repeat of a held key', async ({ page }) => {
+  const hourWheel = page.getByRole('slider', { name: 'Hour' });
+  await page.getByRole('switch', { name: 'Only at certain times' }).click();
+  await page.getByRole('button', { name: 'Until' }).click();
+  await hourWheel.focus();
+
+  await Promise.all(Array.from({ length: 10 }, () => page.keyboard.down('ArrowUp')));
+
+  await expect(hourWheel).toHaveAttribute('aria-valuetext', '16');
+});
+
 test('a time window that ends when it starts is rejected', async ({ page }) => {
   await chooseSensor(page, 'Front door');
   await page.getByRole('switch', { name: 'Only at certain times' }).click();

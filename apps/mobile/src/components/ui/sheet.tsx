@@ -1,9 +1,11 @@
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import type { StoreApi } from 'zustand';
 import type { SheetContentProps } from './sheet-content';
 import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useId, useRef } from 'react';
+import { useCallback, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { createStore, useStore } from 'zustand';
 import { confirmDiscard } from './confirm';
 import { SheetContent } from './sheet-content';
 import { useJoinSheetStack } from './sheet-stack';
@@ -39,6 +41,14 @@ function Handle() {
   );
 }
 
+/**
+ * The library's portal forwards new props in a later, low-priority render, so a second input in quick succession would act
+ * on stale values. A store update renders before the next input.
+ */
+function LatestSheetContent({ id, propsStore }: { id: string; propsStore: StoreApi<SheetContentProps> }) {
+  return <SheetContent id={id} {...useStore(propsStore)} />;
+}
+
 /** Presents on mount. On unmount, the library animates the last rendered content out. */
 function SheetModal({ dirty = false, onClose, ...content }: SheetProps) {
   const id = useId();
@@ -62,6 +72,10 @@ function SheetModal({ dirty = false, onClose, ...content }: SheetProps) {
       latestPropsRef.current?.onClose();
   }, []);
   const renderScrim = useCallback((props: BottomSheetBackdropProps) => <Scrim {...props} onPress={requestClose} />, [requestClose]);
+
+  const contentProps: SheetContentProps = { ...content, onClose: requestClose };
+  const [propsStore] = useState(() => createStore(() => contentProps));
+  useLayoutEffect(() => propsStore.setState(contentProps, true));
 
   // The library ignores an unmount that precedes the opening animation, which would leave the scrim over the app.
   const dismissIfUnmounted = useCallback((snapIndex: number) => {
@@ -103,7 +117,7 @@ function SheetModal({ dirty = false, onClose, ...content }: SheetProps) {
       onDismiss={requestClose}
     >
       <BottomSheetView>
-        <SheetContent id={id} onClose={requestClose} {...content} />
+        <LatestSheetContent id={id} propsStore={propsStore} />
       </BottomSheetView>
     </BottomSheetModal>
   );
