@@ -1,6 +1,8 @@
 import { alertRoutes } from '@porchlight/contract/alerts';
 import { eventRoutes } from '@porchlight/contract/events';
 import { HOUR, MINUTE, SECOND } from '@porchlight/contract/limits';
+import { createHouse } from '@porchlight/dev/house/house';
+import { createVirtualRadio } from '@porchlight/dev/house/virtual-radio';
 import { addMember } from '@porchlight/dev/members';
 import { describe, expect, it } from 'vitest';
 import { startSuiteStack } from '../support/suite-stack';
@@ -78,6 +80,54 @@ describe('an offline hub', () => {
     await slowHome.hub.setFaults({});
 
     expect(await listHubTopics(slowHome)).toEqual([]);
+  });
+});
+
+describe('a hub whose coordinator is unplugged', () => {
+  async function setUpUnpluggedHome() {
+    const house = createHouse(stack.clock);
+    const radio = createVirtualRadio(house);
+    const hub = await stack.startHub({ house, radio });
+    const home = await setUpMonitoredHome(stack, { hub });
+    async function setPlugged(radioReady) {
+      radio.setPlugged(radioReady);
+      await expect.poll(home.owner.snapshot).toMatchObject({
+        hub: { radioReady },
+      });
+    }
+    await setPlugged(false);
+    return { ...home, setPlugged };
+  }
+
+  it('alerts its owner once, although its heartbeats continue', async () => {
+    const home = await setUpUnpluggedHome();
+
+    await setUpHomeInOutage();
+    await setUpHomeInOutage();
+
+    expect(await listAlertHeadings(stack, home.owner)).toEqual(['Hub lost its Zigbee stick']);
+  });
+
+  it('does not alert within 5 min', async () => {
+    const earlierHome = await setUpUnpluggedHome();
+    await stepClock(2 * MINUTE);
+    const laterHome = await setUpUnpluggedHome();
+
+    await stepClock(3 * MINUTE);
+
+    await expect.poll(() => listHubTopics(earlierHome)).toEqual(['offline']);
+    expect(await listHubTopics(laterHome)).toEqual([]);
+  });
+
+  it('records the recovery when it is plugged in again', async () => {
+    const home = await setUpUnpluggedHome();
+    await stepClock(5 * MINUTE);
+    await expect.poll(() => listHubTopics(home)).toEqual(['offline']);
+
+    await home.setPlugged(true);
+    await stepClock(MINUTE);
+
+    await expect.poll(() => listHubTopics(home)).toEqual(['offline', 'online']);
   });
 });
 

@@ -14,7 +14,7 @@ function getAdvice({ topic, deviceId, at }: HomeEvent, now: string): string | nu
   if (topic === 'lowBattery')
     return 'Replace the battery soon, or the device will stop reporting.';
   if (topic === 'offline' && deviceId === null)
-    return 'Check the hub’s power and network. Until it is back, no sensor can alert you.';
+    return 'Check the hub’s power, network and Zigbee stick. Until it works again, no sensor can alert you.';
   if (topic === 'offline')
     return 'A sensor that is offline cannot alert you. Check its battery, and that it is within range.';
   if (Date.parse(now) - Date.parse(at) >= DELAY_NOTICE_THRESHOLD)

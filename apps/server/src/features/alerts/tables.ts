@@ -37,11 +37,13 @@ export const alertOptions = pgTable('alert_options', {
   lowBattery: boolean().notNull(),
 });
 
-/** A home has a row from the alert about its offline hub until that hub is heard from again. */
+/** A home has a row from the alert about its hub until that hub works again. */
 export const hubOutages = pgTable('hub_outages', {
   homeId: inHome().primaryKey(),
   hubId: text().notNull(),
-  /** The hub's `lastSeen` during the outage. */
+  /** What the hub has lost: its connection to the server, or its Zigbee stick. */
+  cause: text().$type<'connection' | 'radio'>().notNull().default('connection'),
+  /** The hub's `lastSeen` or `radioStatusSince`, according to `cause`. */
   startedAt: instant().notNull(),
 });
 

@@ -4,6 +4,7 @@ import type { Ingester } from '../ingest/ingest';
 import type { Downlink } from './downlink';
 import type { HubSocket } from './hub-socket';
 import type { LocatedRow } from './status';
+import type { HubRow } from './tables';
 import { batchSchema } from '@porchlight/contract/hub-outbox';
 import { heartbeatSchema, liveReportsSchema } from '@porchlight/contract/hub-socket';
 import { pairingNewsSchema } from '@porchlight/contract/hubs';
@@ -36,7 +37,7 @@ export function openConnection(ctx: Context, socket: HubSocket, { hub, ingester 
   const { id: hubId, connectionId } = hub;
   const inTurn = pLimit(1);
   const live = new Map<string, LiveReport>();
-  let beat: Heartbeat = { radioReady: hub.radioReady, configHash: hub.confirmedHash };
+  let lastHeartbeat: Heartbeat = { radioReady: hub.radioReady, configHash: hub.confirmedHash };
 
   function store(work: () => Promise<void>): Promise<void> {
     if (inTurn.pendingCount > MOST_WAITING)
@@ -65,9 +66,12 @@ export function openConnection(ctx: Context, socket: HubSocket, { hub, ingester 
     answer(reply, {
       now: isoNow(ctx),
     });
-    if (data && (data.radioReady !== beat.radioReady || data.configHash !== beat.configHash)) {
-      beat = data;
-      store(() => noteStatus(ctx, { radioReady: data.radioReady, confirmedHash: data.configHash }, underConnection(hub)));
+    if (data && (data.radioReady !== lastHeartbeat.radioReady || data.configHash !== lastHeartbeat.configHash)) {
+      const fields: Partial<HubRow> = { radioReady: data.radioReady, confirmedHash: data.configHash };
+      if (data.radioReady !== lastHeartbeat.radioReady)
+        fields.radioStatusSince = isoNow(ctx);
+      lastHeartbeat = data;
+      store(() => noteStatus(ctx, fields, underConnection(hub)));
     }
   });
 

@@ -20,6 +20,7 @@ const reconnect = prepared(db => db
     firmware: sql`${sql.placeholder('firmware')}`,
     connectionId: sql`${sql.placeholder('connectionId')}`,
     lastSeen: sql`${sql.placeholder('lastSeen')}`,
+    radioStatusSince: sql`${sql.placeholder('lastSeen')}`,
   })
   .where(and(eq(hubs.id, sql.placeholder('id')), eq(hubs.secretHash, sql.placeholder('secretHash'))))
   .returning(locatedColumns));

@@ -1,4 +1,5 @@
 import type { HubConfig } from '@porchlight/contract/hub-config';
+import { sql } from 'drizzle-orm';
 import { boolean, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns';
 
@@ -12,6 +13,8 @@ export const hubs = pgTable('hubs', {
   connectionId: uuid().notNull(),
   lastSeen: instant().notNull(),
   radioReady: boolean().notNull().default(true),
+  /** When `radioReady` last changed or the hub last connected, whichever is later. */
+  radioStatusSince: instant().notNull().default(sql`now()`),
   pairingUntil: instant(),
   /** What it should hold, ready to send, so that a reconnection costs one statement. Null while unclaimed. */
   config: json().$type<HubConfig>(),

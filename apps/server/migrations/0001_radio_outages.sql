@@ -1,0 +1,2 @@
+ALTER TABLE "hub_outages" ADD COLUMN "cause" text DEFAULT 'connection' NOT NULL;--> statement-breakpoint
+ALTER TABLE "hubs" ADD COLUMN "radio_status_since" timestamp (3) with time zone DEFAULT now() NOT NULL;
