@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import process from 'node:process';
 import { ruleRoutes } from '@porchlight/contract/automations';
 import { eventRoutes } from '@porchlight/contract/events';
+import { hubRoutes } from '@porchlight/contract/hubs';
 import { startStack } from '@porchlight/dev/stack';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { setUpBuiltHome } from '../../../bench/support/home';
@@ -64,6 +65,26 @@ async function expectRuleToFire({ door, light }) {
   door.virtual.set({ contactOpen: true });
   await expect.poll(() => light.virtual.state.on).toBe(true);
 }
+
+function expectDeviceInHome({ owner }, { ieee }) {
+  return expect.poll(async () => (await owner.snapshot()).devices.map(device => device.zigbeeIeee)).toContain(ieee);
+}
+
+it('adds a device to the home whose interview a crash interrupted, after pairing has ended', async () => {
+  const home = await setUpBuiltHome(closeAfterTest, { serverUrl: stack.url, kinds: [] });
+  const { owner, hub, house, coordinator } = home;
+  const bulb = house.add('ikeaBulb');
+  const stopWatching = coordinator.watch(({ ieee }) => ieee === bulb.ieee && bulb.setPower(false));
+  await owner.call(hubRoutes.startPairing);
+  await expect.poll(() => bulb.powered).toBe(false);
+  await hub.stop('SIGKILL');
+  stopWatching();
+  await owner.call(hubRoutes.stopPairing);
+
+  bulb.setPower(true);
+  await hub.start();
+  await expectDeviceInHome(home, bulb);
+});
 
 describe('a backup of a running hub, restored into a new data directory', () => {
   it.each([

@@ -12,11 +12,12 @@ import { createNode, remap } from '../nodes/node';
 import { unlessRefused } from '../sending/failures';
 import { runHooks } from './hooks';
 import { createPublisher } from './incoming';
+import { trackInterruptedPairings } from './interrupted-pairings';
 
 export type Membership = {
   /** Fills the session's nodes from herdsman's database. */
   load: () => Promise<void>;
-  /** Follows devices as they join and leave. */
+  /** Follows devices as they join and leave, and resumes the pairings that the previous session did not finish. */
   watch: () => void;
   remove: (ieee: string) => void;
   /** Sends a leave request to every removed or unsupported device that is still on the network. */
@@ -37,6 +38,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
   const publish = createPublisher(session, upkeep.readBacks);
   const admitting = new Map<Models.Device, symbol>();
   const evicting = new Set<Models.Device>();
+  const interruptedPairings = trackInterruptedPairings(session, admit);
   let cancelBackup: Cancel | undefined;
 
   async function define(device: Models.Device): Promise<Node> {
@@ -90,6 +92,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     const turn = Symbol('admission');
     const isOvertaken = (): boolean => lifetime.isOver() || device.isDeleted || admitting.get(device) !== turn;
     admitting.set(device, turn);
+    interruptedPairings.cancel(device);
     delete device.meta.pendingRemoval;
     delete device.meta.setUp;
     departedAddresses.delete(device.ieeeAddr);
@@ -105,6 +108,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     if (node.parts.length === 0) {
       markForRemoval(device);
       listener.pairing({ ieee, status: 'unsupported', product });
+      if (!isPairing())
+        evict(device);
       return;
     }
     listener.pairing({ ieee, status: 'joining', product });
@@ -117,6 +122,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       await configured;
     if (isOvertaken())
       return;
+    delete device.meta.pendingAdmission;
+    device.save();
     nodes.set(ieee, node);
     listener.joined(node.description);
     node.publish({ ...node.state });
@@ -134,6 +141,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       status: 'joining',
       product: null,
     });
+    device.meta.pendingAdmission = true;
+    device.save();
     await device.interview(true);
     await admit(device);
   }
@@ -171,6 +180,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
         }
         void runHooks(session, device, { type: 'deviceInterview', status });
         if (status === 'started') {
+          // herdsman saves it together with the interview's result.
+          device.meta.pendingAdmission = true;
           listener.pairing({
             ieee: ieeeOf(device),
             status: 'joining',
@@ -194,6 +205,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
         departedAddresses.add(device.ieeeAddr);
         listener.left(ieeeOf(device));
       });
+      interruptedPairings.resume();
     },
 
     remove(ieee) {
@@ -203,6 +215,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       if (!device || device.type === 'Coordinator')
         return;
       admitting.delete(device);
+      interruptedPairings.cancel(device);
       markForRemoval(device);
       evict(device);
     },
