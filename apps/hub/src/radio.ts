@@ -45,7 +45,7 @@ export type Radio = {
   /** Keeps trying until `stop`, and tells the listener how it fares. */
   start: (listener: RadioListener) => void;
   stop: () => Promise<void>;
-  /** 0 closes the network. */
+  /** 0 closes the network. Opening it rejects while the disk is full. */
   permitJoin: (seconds: number) => Promise<void>;
   /**
    * Resolves once the device has answered. No frame or retry starts more than `within` ms after the call.

@@ -1,5 +1,6 @@
 // The built hub as a process, with zigbee-herdsman, the emulated coordinator and the real server.
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import process from 'node:process';
 import { ruleRoutes } from '@porchlight/contract/automations';
@@ -8,6 +9,7 @@ import { hubRoutes } from '@porchlight/contract/hubs';
 import { startStack } from '@porchlight/dev/stack';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { setUpBuiltHome } from '../../../bench/support/home';
+import { getRadioDirectory } from '../src/host/data-directory';
 import { buildHub, closeAfterTest } from './support/built-hub';
 import { createTempDirectory, findFilesContaining } from './support/temp-directory';
 
@@ -46,8 +48,8 @@ async function setUpHomeWithRule() {
   return { ...home, light, door };
 }
 
-async function startHubProcess({ coordinator }, env) {
-  const child = build.startMain({
+async function startHubProcess({ coordinator }, env, startMain = build.startMain) {
+  const child = startMain({
     SERVER_URL: stack.url,
     ZIGBEE_PORT: coordinator.path,
     ZIGBEE_ADAPTER: 'zstack',
@@ -132,12 +134,90 @@ describe('a reset', () => {
 // A file size limit of 0 makes every write of the process fail. prlimit exists only on Linux.
 describe.runIf(process.platform === 'linux')('a full disk', () => {
   const setFileSizeLimit = (child, limit) => execFileSync('prlimit', [`--pid=${child.pid}`, `--fsize=${limit}:`]);
+  const shortSaveIntervalOption = `--import=${new URL('support/shorten-save-interval.js', import.meta.url)}`;
+  const readRadioFiles = ({ dataDir }) => ['keys.json', 'devices.jsonl', 'stick-backup.json']
+    .map(name => readFileSync(join(getRadioDirectory(dataDir), name), 'utf8'));
+
+  /** Resolves once the hub is connected to its coordinator and to the server. */
+  async function restartOnFullDisk(home, env?) {
+    const { owner, hub } = home;
+    await hub.stop();
+    await expect.poll(owner.snapshot).toMatchObject({
+      hub: { online: false },
+    });
+    const child = await startHubProcess(home, { HUB_DATA_DIR: hub.dataDir, ...env }, build.startMainOnFullDisk);
+    await expect.poll(owner.snapshot).toMatchObject({
+      hub: { online: true, radioReady: true },
+    });
+    return child;
+  }
+
+  it('at start-up does not stop rules or commands', async () => {
+    const home = await setUpHomeWithRule();
+    const { owner, light } = home;
+    await restartOnFullDisk(home);
+    await expectRuleToFire(home);
+    expect(await owner.command({ deviceId: light.id, cluster: 'level', value: 80 })).toMatchObject({ status: 'done' });
+  });
+
+  it('from start-up to shutdown damages no file', async () => {
+    const home = await setUpHomeWithRule();
+    const { owner, hub } = home;
+    await hub.stop();
+    const expectedFiles = readRadioFiles(hub);
+    const child = await startHubProcess(home, { HUB_DATA_DIR: hub.dataDir }, build.startMainOnFullDisk);
+    await child.stop();
+    expect(readRadioFiles(hub)).toEqual(expectedFiles);
+
+    await expect.poll(owner.snapshot).toMatchObject({
+      hub: { online: false },
+    });
+    await hub.start();
+    await expect.poll(owner.snapshot).toMatchObject({
+      hub: { online: true },
+    });
+  });
+
+  it('stops a new hub before it shows an ID that it cannot store', async () => {
+    const child = build.startMainOnFullDisk({
+      SERVER_URL: stack.url,
+      HUB_DATA_DIR: createTempDirectory(),
+    });
+    await waitForOutput(child, 'free disk space');
+    expect(child.output()).not.toContain('Hub ID');
+  });
+
+  it('keeps the network closed to a new device until space is freed', async () => {
+    const home = await setUpHomeWithRule();
+    const { owner, house } = home;
+    const child = await restartOnFullDisk(home);
+    const bulb = house.add('ikeaBulb');
+    await owner.call(hubRoutes.startPairing);
+    await waitForOutput(child, 'Pairing needs free space');
+    expect(bulb.network).toBe('pairing');
+
+    setFileSizeLimit(child, 'unlimited');
+    await expectDeviceInHome(home, bulb);
+  });
+
+  it('does not hide that a device has left the network', async () => {
+    const home = await setUpHomeWithRule();
+    const { owner, light } = home;
+    await restartOnFullDisk(home, { NODE_OPTIONS: shortSaveIntervalOption });
+    light.virtual.reset();
+    await expect.poll(() => owner.call(eventRoutes.list, {
+      query: { deviceId: light.id },
+    })).toMatchObject({
+      events: expect.arrayContaining([
+        expect.objectContaining({ topic: 'offline' }),
+      ]),
+    });
+  });
 
   it('does not stop rules when the periodic database save of zigbee-herdsman fails', async () => {
     const home = await setUpHomeWithRule();
     await home.hub.stop();
-    const preload = new URL('support/shorten-save-interval.js', import.meta.url);
-    const child = await startHubProcess(home, { HUB_DATA_DIR: home.hub.dataDir, NODE_OPTIONS: `--import=${preload}` });
+    const child = await startHubProcess(home, { HUB_DATA_DIR: home.hub.dataDir, NODE_OPTIONS: shortSaveIntervalOption });
     setFileSizeLimit(child, 0);
     await waitForOutput(child, 'Cannot write to HUB_DATA_DIR');
     await expectRuleToFire(home);

@@ -7,11 +7,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { LIMITS, SECOND, TIMINGS } from '@porchlight/contract/limits';
 import { BY_SENSOR } from './report';
 
+const PERMIT_JOIN_RETRY_DELAY = 5 * SECOND;
+
 export function createNetwork(context: HubContext, availability: Availability) {
   const { radio, store, devices, outbox, events, time, status, log } = context;
   const removals = store.collection<true>('removals');
   const removing = new Set<string>();
   let pairingUntil = 0;
+  let permitJoinRetryAt = Infinity;
   let forgetting = false;
 
   function tell(type: 'joined' | 'described', { sleeps, pulses, ...node }: RadioNode): void {
@@ -20,8 +23,14 @@ export function createNetwork(context: HubContext, availability: Availability) {
 
   function permitJoin(): void {
     const remaining = Math.min(Math.max(0, pairingUntil - time.now()), TIMINGS.pairing);
-    if (status.radioReady && !forgetting)
-      radio.permitJoin(Math.ceil(remaining / SECOND)).catch(error => log.warn(`Could not open or close pairing: ${String(error)}`));
+    permitJoinRetryAt = Infinity;
+    if (!status.radioReady || forgetting)
+      return;
+    radio.permitJoin(Math.ceil(remaining / SECOND)).catch((error) => {
+      log.warn(`Could not open or close pairing: ${String(error)}`);
+      if (remaining > 0)
+        permitJoinRetryAt = time.monotonic() + PERMIT_JOIN_RETRY_DELAY;
+    });
   }
 
   function joined(node: RadioNode): void {
@@ -88,6 +97,7 @@ export function createNetwork(context: HubContext, availability: Availability) {
       permitJoin();
   }
 
+  events.on('tick', () => time.monotonic() >= permitJoinRetryAt && permitJoin());
   events.on('minute', () => store.own.get('networkStale') && status.radioReady && void forgetStaleNetwork());
 
   return {

@@ -23,11 +23,25 @@ const OWN = 'own';
 
 export type Store = ReturnType<typeof openStore>;
 
+function connectDatabase(file: string, lockingMode: 'normal' | 'exclusive'): Database.Database {
+  const db = new Database(file);
+  try {
+    db.exec(`pragma locking_mode = ${lockingMode}; pragma journal_mode = wal;
+      pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -500;`);
+    return db;
+  }
+  catch (error) {
+    db.close();
+    // A full disk has no room for SQLite's `-shm` file. Exclusive mode needs none, but locks a concurrent backup out.
+    if (lockingMode === 'normal' && error instanceof Database.SqliteError && error.code.startsWith('SQLITE_IOERR_SHM'))
+      return connectDatabase(file, 'exclusive');
+    throw error;
+  }
+}
+
 function openDatabase(file: string): Database.Database {
   try {
-    const db = new Database(file);
-    db.exec('pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -500;');
-    return db;
+    return connectDatabase(file, 'normal');
   }
   catch (cause) {
     throw new Error(`Cannot open ${file} (${(cause as Error).message}). Check its owner and the free disk space. If it is corrupt, restore a backup into an empty HUB_DATA_DIR.`, { cause });

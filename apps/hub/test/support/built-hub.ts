@@ -38,6 +38,12 @@ export async function buildHub() {
     startMain: env => closeAfterTest(startChild(process.execPath, [
       join(outputDirectory, 'main.js'),
     ], { env })),
+    /** A file size limit of 0 makes every write of the process fail. prlimit exists only on Linux. */
+    startMainOnFullDisk: env => closeAfterTest(startChild('prlimit', [
+      '--fsize=0:',
+      process.execPath,
+      join(outputDirectory, 'main.js'),
+    ], { env })),
     runMain: env => runToExit('main.js', [], env),
     runAdmin: (dataDir, ...args) => runToExit('admin.js', args, { HUB_DATA_DIR: dataDir }),
     close: () => rmSync(outputDirectory, { recursive: true }),

@@ -37,6 +37,11 @@ function readJson<Content>(path: string): Content | undefined {
   }
 }
 
+function deleteFilesWithPrefix(directory: string, prefix: string): void {
+  for (const name of readdirSync(directory).filter(name => name.startsWith(prefix)))
+    rmSync(join(directory, name));
+}
+
 function randomKeys(): Keys {
   const channel = randomInt(CHANNELS.length);
   return {
@@ -71,6 +76,8 @@ export function prepareFiles(directory: string): NetworkFiles {
   const databaseBackupPath = join(directory, KEPT_DEVICES);
   const backupPath = join(directory, BACKUP);
   mkdirSync(directory, { recursive: true, mode: 0o700 });
+  // herdsman keeps the partial file of every failed write, which on a full disk is one every 5 minutes.
+  deleteFilesWithPrefix(directory, `${DEVICES}.tmp`);
   if (existsSync(databaseBackupPath))
     renameSync(databaseBackupPath, databasePath);
 
@@ -98,7 +105,6 @@ export function deleteFiles(directory: string): void {
     return;
   for (const prefix of [KEPT_DEVICES, DEVICES, BACKUP, KEYS]) {
     // The prefix also matches our `.damaged` copies and the `.tmp` files of herdsman's failed writes.
-    for (const name of readdirSync(directory).filter(name => name.startsWith(prefix)))
-      rmSync(join(directory, name));
+    deleteFilesWithPrefix(directory, prefix);
   }
 }

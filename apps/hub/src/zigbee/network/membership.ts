@@ -10,6 +10,7 @@ import { ieeeOf } from '../mapping/describe-node';
 import { findZoneEndpoint } from '../mapping/ias-zone';
 import { createNode, remap } from '../nodes/node';
 import { unlessRefused } from '../sending/failures';
+import { completeFailedLeaves } from './failed-leaves';
 import { runHooks } from './hooks';
 import { createPublisher } from './incoming';
 import { trackInterruptedPairings } from './interrupted-pairings';
@@ -54,6 +55,13 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
     if (node)
       void runHooks(session, node, { type: 'stop' });
     return nodes.delete(ieee);
+  }
+
+  function handleLeave(device: { ieeeAddr: string }): void {
+    if (!drop(ieeeOf(device)))
+      return;
+    departedAddresses.add(device.ieeeAddr);
+    listener.left(ieeeOf(device));
   }
 
   /** Its record stays until it has gone, so that one which is asleep or unpowered is told when it is next heard. */
@@ -199,12 +207,8 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
         else if (device.meta.pendingRemoval && !isPairing())
           evict(device);
       });
-      controller.on('deviceLeave', (device) => {
-        if (!drop(ieeeOf(device)))
-          return;
-        departedAddresses.add(device.ieeeAddr);
-        listener.left(ieeeOf(device));
-      });
+      controller.on('deviceLeave', handleLeave);
+      completeFailedLeaves(session, handleLeave);
       interruptedPairings.resume();
     },
 

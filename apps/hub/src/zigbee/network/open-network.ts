@@ -11,6 +11,7 @@ import { ping, send } from '../sending/requests';
 import { createSeeker } from '../sending/seeker';
 import { createTraffic } from '../sending/traffic';
 import { createConfigurer } from './configurer';
+import { assertFreeSpace } from './free-space';
 import { runHooks } from './hooks';
 import { listenToNodes } from './incoming';
 import { createJoinWindow } from './join-window';
@@ -82,7 +83,12 @@ export async function openNetwork(options: NetworkOptions, listener: RadioListen
         membership.removeMarkedDevices();
       });
     },
-    permitJoin: joinWindow.permitJoin,
+    async permitJoin(seconds) {
+      // herdsman forgets a joining device whose record it cannot write, and that device stays on the network.
+      if (seconds > 0)
+        assertFreeSpace(options.dataDir);
+      await joinWindow.permitJoin(seconds);
+    },
     send: (address, change, terms) => send(session, { address, change, ...terms }),
     ping: ieee => ping(session, ieee),
     remove: membership.remove,

@@ -98,6 +98,12 @@ it('forms an empty network with a new key after forget, also while the stick is 
   expect(readKeys().networkKey).not.toEqual(previousKey);
 });
 
+it('deletes the temporary files of failed database writes at start', async () => {
+  await fixture.restartRadio(() => writeFileSync(getPath('devices.jsonl.tmp.2027-01-01'), ''));
+  await fixture.waitUntilReady();
+  expect(readdirSync(fixture.dataDir)).not.toContain('devices.jsonl.tmp.2027-01-01');
+});
+
 it('deletes the temporary files of failed database writes on forget', async () => {
   writeFileSync(getPath('devices.jsonl.tmp.2027-01-01'), bulb.ieee);
   await fixture.radio.forget();
