@@ -24,6 +24,15 @@ export type ZigbeeNode = Peer & {
 
 type Surroundings = { clock: Clock; send: (message: Message) => void; leave: () => void };
 
+/** Each device's next ZCL sequence number. It outlives a power cycle or a reset, so that no number repeats by accident. */
+const sequences = new WeakMap<VirtualDevice, number>();
+
+function takeSequence(device: VirtualDevice): number {
+  const sequence = sequences.get(device) ?? 0;
+  sequences.set(device, (sequence + 1) % 256);
+  return sequence;
+}
+
 export function createNode(device: VirtualDevice, memory: NodeMemory, { clock, send, leave }: Surroundings): ZigbeeNode {
   const sleeps = device.model.sleeps ?? false;
   const sleep = createSleep(sleeps, clock);
@@ -39,7 +48,6 @@ export function createNode(device: VirtualDevice, memory: NodeMemory, { clock, s
       set: patch => void effects.push(() => device.set(patch, id)),
     }),
   ]));
-  let sequence = Math.floor(Math.random() * 256);
   let lastNews: Message[] = [];
 
   function transmit(messages: Message[]): void {
@@ -56,7 +64,7 @@ export function createNode(device: VirtualDevice, memory: NodeMemory, { clock, s
         endpoint,
         cluster: utterance.cluster,
         group: binding?.group,
-        data: encode(utterance, sequence++ % 256),
+        data: encode(utterance, takeSequence(device)),
       };
     });
     if (news.length)
@@ -110,8 +118,6 @@ export function createNode(device: VirtualDevice, memory: NodeMemory, { clock, s
     changed: (id, patch) => say(id, endpoints.get(id)?.newsOf(patch) ?? []),
     pressed: action => say(device.endpoint, framesOfPress(device.kind, action)),
     repeat: () => transmit(lastNews),
-    setSequence(next) {
-      sequence = next;
-    },
+    setSequence: sequence => void sequences.set(device, sequence),
   };
 }

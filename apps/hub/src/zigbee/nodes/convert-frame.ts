@@ -28,6 +28,19 @@ function copyToExposedProperties({ parts }: Node, endpointId: number, values: Va
   }
 }
 
+/**
+ * Converters drop a frame whose sequence number they saw in the last 10 s. A read response carries the hub's number and a
+ * report the device's, so two unrelated frames can share one.
+ */
+function omitHubSequenceNumber(message: Events.MessagePayload): Events.MessagePayload {
+  return message.type === 'readResponse'
+    ? {
+        ...message,
+        meta: { ...message.meta, zclTransactionSequenceNumber: undefined },
+      }
+    : message;
+}
+
 /** Publishes in the same tick wherever the converters allow, so that a rule's command is the next frame on the air. */
 export function convertFrame(node: Node, message: Events.MessagePayload, onError: (error: unknown) => void): void {
   const { definition, device, state } = node;
@@ -44,6 +57,7 @@ export function convertFrame(node: Node, message: Events.MessagePayload, onError
       copyToExposedProperties(node, message.endpoint.ID, values);
     node.publish(values);
   };
+  const frame = omitHubSequenceNumber(message) as Frame;
   const merged: Values = {};
   for (const converter of definition.fromZigbee) {
     const { cluster, type } = converter;
@@ -53,7 +67,7 @@ export function convertFrame(node: Node, message: Events.MessagePayload, onError
       continue;
     }
     try {
-      const values = converter.convert(definition, message as Frame, publish, CONVERTER_OPTIONS, meta);
+      const values = converter.convert(definition, frame, publish, CONVERTER_OPTIONS, meta);
       if (values instanceof Promise)
         values.then(publish).catch(onError);
       else

@@ -137,6 +137,15 @@ describe('outlets', () => {
     await pollLatestValue(plug, attr).toBe(value);
   });
 
+  it('takes a report whose sequence number equals that of a recent read response', async () => {
+    const [plug] = await fixture.pairDevices('outlet');
+    const { sequence } = fixture.getSentFrames(plug, 'read').findLast(({ cluster }) => cluster === 'haElectricalMeasurement');
+    fixture.coordinator.setSequence(plug.ieee, sequence);
+    plug.set({ watts: 60 });
+    await fixture.waitUntilIdle(plug);
+    expect(fixture.getValues(plug, 'watts').at(-1)).toBe(60);
+  });
+
   it('passes a meter reset through', async () => {
     const [plug] = await fixture.pairDevices('outlet');
     plug.set({ meterKwh: 50 });
