@@ -6,6 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useHomeCache } from '@/stores/home-store';
 import { useSession } from '@/stores/session-store';
+import { renderScreenLayout, STACK_PRESENTATION } from './covered-screens';
 import { LoadingScreen } from './loading-screen';
 import { SCREENS } from './routes';
 import { TabNavigator } from './tab-navigator';
@@ -62,8 +63,10 @@ export function RootNavigator() {
     <Stack.Navigator
       UNSTABLE_router={groundedRouter}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
+        presentation: STACK_PRESENTATION,
         // From iOS 26 the back swipe covers the whole screen by default, and would compete with the sliders.
         fullScreenGestureEnabled: false,
         animation: still ? 'none' : 'default',
