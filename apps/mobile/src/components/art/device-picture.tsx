@@ -1,8 +1,8 @@
 import type { DeviceState, DeviceType } from '@porchlight/contract/devices';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { lightColour } from './light-colour';
 import { PAINT } from './palette';
+import { useLightColour } from './use-light-colour';
 
 type Shown = Partial<Pick<DeviceState, 'on' | 'hue' | 'sat' | 'ctKelvin' | 'motion' | 'contactOpen'>>;
 
@@ -15,7 +15,7 @@ const LINE = {
 } as const;
 
 function Bulb({ on, hue = null, sat = null, ctKelvin = null }: Shown) {
-  const glow = lightColour({ hue, sat, ctKelvin });
+  const glow = useLightColour({ hue, sat, ctKelvin });
   return (
     <>
       {on && <Circle cx={32} cy={25} r={24.5} fill={glow} opacity={0.28} />}

@@ -8,12 +8,16 @@ import { adjustableProps, clamp } from './adjustable';
 import { Text } from './text';
 
 const THUMB_SIZE = 32;
-const TRACK_STYLE = { height: 20, borderRadius: 10 };
 
-type SliderProps = Adjustable & { colours: readonly [string, string, ...string[]]; thumbColour?: string };
+type SliderProps = Adjustable & {
+  colours: readonly [string, string, ...string[]];
+  thumbColour?: string;
+  /** Ends the gradient at the thumb, so that its length shows `value`. By default it spans the track. */
+  fillToThumb?: boolean;
+};
 
 /** A controlled component: the thumb position derives from `value`, so a rollback moves it too. */
-export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
+export function Slider({ colours, thumbColour, fillToThumb = false, ...adjustable }: SliderProps) {
   const { label, value, valueText, min, max, step = 1, disabled, onChange } = adjustable;
   const [trackWidth, setTrackWidth] = useState(0);
   const [isPressed, setIsPressed] = useState(false);
@@ -45,6 +49,9 @@ export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
   });
   const gesture = useCompetingGestures(pan, tap);
   const thumbFraction = (clamp(value, { min, max }) - min) / (max - min || 1);
+  const fillFraction = fillToThumb
+    ? thumbFraction
+    : 1;
 
   return (
     <View>
@@ -54,9 +61,11 @@ export function Slider({ colours, thumbColour, ...adjustable }: SliderProps) {
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View {...adjustableProps(adjustable)} className={twMerge('h-11 justify-center rounded-full', disabled && 'opacity-40')} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
-          <LinearGradient colors={colours} start={[0, 0]} end={[1, 0]} style={TRACK_STYLE}>
-            <View className="flex-1 rounded-full border border-wash" />
-          </LinearGradient>
+          <View className="h-5 flex-row overflow-hidden rounded-full bg-wash">
+            <LinearGradient colors={colours} start={[0, 0]} end={[1, 0]} style={{ flexGrow: fillFraction, flexBasis: THUMB_SIZE / 2 }} />
+            {fillToThumb && <View style={{ flexGrow: 1 - fillFraction, flexBasis: THUMB_SIZE / 2 }} />}
+            <View className="absolute inset-0 rounded-full border border-wash" />
+          </View>
           <View className="pointer-events-none absolute left-0" style={{ right: THUMB_SIZE }}>
             <View
               className={twMerge('rounded-full border-4 border-white bg-white shadow-thumb', isPressed && 'scale-115')}

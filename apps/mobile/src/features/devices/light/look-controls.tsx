@@ -7,7 +7,8 @@ import { clampKelvin } from '@porchlight/domain/device-state';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hueColour, lightColour, whiteColour } from '@/components/art/light-colour';
+import { hueColour, whiteColour } from '@/components/art/light-colour';
+import { useLightColour } from '@/components/art/use-light-colour';
 import { SegmentedControl, Slider } from '@/components/ui';
 import { ColourWheel } from './colour-wheel';
 import { COLOURS, KELVIN_STEP, roundKelvin, sameColour, WHITES } from './named-tints';
@@ -132,7 +133,7 @@ export function LookControls(props: LookControlsProps) {
   const { t } = useTranslation('devices');
   const hasWhite = capabilities.includes('ct');
   const hasColour = capabilities.includes('color');
-  const glow = lightColour(look);
+  const glow = useLightColour(look);
   return (
     <View className="gap-4">
       {capabilities.includes('level') && (
@@ -144,7 +145,8 @@ export function LookControls(props: LookControlsProps) {
           valueText={look.level === null
             ? t('notSet')
             : t('percent', { value: look.level })}
-          colours={[`${glow}1f`, glow]}
+          colours={[`${glow}80`, glow]}
+          fillToThumb
           disabled={disabled}
           onChange={value => onSet({ cluster: 'level', value })}
         />

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { DevicePicture } from '@/components/art/device-picture';
-import { lightColour } from '@/components/art/light-colour';
+import { useLightColour } from '@/components/art/use-light-colour';
 import { Badge, Icon, Text, useIsDark, useThemeColour } from '@/components/ui';
 import { hasLowBattery } from '@/features/devices/has-low-battery';
 import { useMinutesUntil } from '@/features/devices/use-minutes-until';
 
 function Glow({ device }: { device: Device }) {
   const accent = useThemeColour('accent');
-  const brightest = useIsDark()
+  const lightColour = useLightColour(device.state);
+  const maxOpacity = useIsDark()
     ? 0.36
     : 0.5;
   const isLight = device.type === 'light';
   const colour = isLight
-    ? lightColour(device.state)
+    ? lightColour
     : accent;
   const strength = isLight
     ? 0.5 + (device.state.level ?? 100) / 200
@@ -26,7 +27,7 @@ function Glow({ device }: { device: Device }) {
       colors={[colour, `${colour}14`]}
       style={[
         StyleSheet.absoluteFill,
-        { opacity: brightest * strength },
+        { opacity: maxOpacity * strength },
       ]}
     />
   );
