@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useIsNarrow } from './use-is-narrow';
+import { useHasSpaceForIcon, useIsNarrow } from './use-is-narrow';
 import { TONES } from './use-theme-colour';
 
 type BadgeProps = { label: string; tone?: Tone; icon?: IconName; className?: string };
@@ -25,10 +25,11 @@ type NoticeProps = { title: string; detail?: string; tone?: Tone; icon?: IconNam
 /** A message that stays for as long as it is true. */
 export function Notice({ title, detail, tone = 'warning', icon = 'alert-circle-outline', action, className }: NoticeProps) {
   const isNarrow = useIsNarrow();
+  const hasSpaceForIcon = useHasSpaceForIcon();
   const { ground, text, ink } = TONES[tone];
   return (
     <View role="status" aria-live="polite" className={twMerge('flex-row items-center gap-3 rounded-2xl px-4 py-3', ground, className)}>
-      <Icon name={icon} colour={ink} />
+      {hasSpaceForIcon && <Icon name={icon} colour={ink} />}
       <View className="flex-1">
         <Text variant="row" className={`font-semibold ${text}`}>{title}</Text>
         {Boolean(detail) && <Text variant="secondary" className={text}>{detail}</Text>}

@@ -24,7 +24,7 @@ export function Button({ label, variant = 'primary', icon, loading = false, comp
     <Touchable
       aria-busy={loading}
       disabled={disabled || loading}
-      className={twMerge('min-h-12 flex-row items-center justify-center gap-2 rounded-full px-6 py-2', ground, compact && 'min-h-11 gap-1.5 px-4', disabled && 'opacity-50', className)}
+      className={twMerge('min-h-12 flex-row items-center justify-center gap-2 rounded-[30px] px-6 py-2', ground, compact && 'min-h-11 gap-1.5 px-4', disabled && 'opacity-50', className)}
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={spinnerColour} />}

@@ -9,7 +9,7 @@ import { Icon, IconDisc } from './icon';
 import { SwitchTrack } from './switch';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { useIsNarrow } from './use-is-narrow';
+import { useHasSpaceForIcon, useIsNarrow } from './use-is-narrow';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 border-t border-line px-4 py-2.5';
 
@@ -23,37 +23,38 @@ type RowLabelProps = {
   destructive?: boolean;
 };
 
-function RowLabel({ label, detail, value, icon, tone, leading, destructive }: RowLabelProps & { value?: string }) {
+/** `value` and `trailing` follow the label, or go below it if the row is narrow. */
+type RowContentProps = RowLabelProps & { value?: string; trailing?: ReactNode };
+
+function RowContent({ label, detail, value, icon, tone, leading, trailing, destructive }: RowContentProps) {
   const isNarrow = useIsNarrow();
+  const hasSpaceForIcon = useHasSpaceForIcon();
   return (
     <>
-      {leading}
-      {icon && <IconDisc icon={icon} tone={destructive ? 'danger' : tone} />}
+      {hasSpaceForIcon && leading}
+      {hasSpaceForIcon && icon && <IconDisc icon={icon} tone={destructive ? 'danger' : tone} />}
       <View className="flex-1">
         <Text variant="row" className={twMerge(destructive && 'text-danger')}>{label}</Text>
         {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
         {Boolean(value) && isNarrow && <Text variant="secondary">{value}</Text>}
+        {Boolean(trailing) && isNarrow && <View className="flex-row pt-1.5">{trailing}</View>}
       </View>
       {Boolean(value) && !isNarrow && <Text variant="secondary" className="max-w-[45%] text-right">{value}</Text>}
+      {!isNarrow && trailing}
     </>
   );
 }
 
-type RowProps = RowLabelProps & { value?: string; trailing?: ReactNode; onPress?: () => void; disabled?: boolean };
+type RowProps = RowContentProps & { onPress?: () => void; disabled?: boolean };
 
-export function Row({ trailing, onPress, disabled, ...label }: RowProps) {
-  const content = (
-    <>
-      <RowLabel {...label} />
-      {trailing}
-    </>
-  );
+export function Row({ onPress, disabled, ...contentProps }: RowProps) {
+  const content = <RowContent {...contentProps} />;
   if (!onPress)
     return <View className={ROW}>{content}</View>;
   return (
     <Touchable disabled={disabled} className={twMerge(ROW, disabled && 'opacity-50')} onPress={onPress}>
       {content}
-      {trailing === undefined && !label.destructive && <Icon name="chevron-right" size={20} colour="outline" />}
+      {contentProps.trailing === undefined && !contentProps.destructive && <Icon name="chevron-right" size={20} colour="outline" />}
     </Touchable>
   );
 }
@@ -61,7 +62,7 @@ export function Row({ trailing, onPress, disabled, ...label }: RowProps) {
 export function SwitchRow({ value, onChange, disabled, ...label }: RowLabelProps & SwitchProps) {
   return (
     <Touchable role="switch" aria-label={label.label} accessibilityHint={label.detail} aria-checked={value} disabled={disabled} haptic="select" className={twMerge(ROW, disabled && 'opacity-50')} onPress={() => onChange(!value)}>
-      <RowLabel {...label} />
+      <RowContent {...label} />
       <SwitchTrack value={value} />
     </Touchable>
   );
@@ -72,7 +73,7 @@ type ChoiceRowProps = RowLabelProps & { selected: boolean; multiple?: boolean; o
 export function ChoiceRow({ selected, multiple, onPress, disabled, ...label }: ChoiceRowProps) {
   return (
     <Touchable role={multiple ? 'checkbox' : 'radio'} aria-label={label.label} accessibilityHint={label.detail} aria-checked={selected} disabled={disabled} haptic="select" className={twMerge(ROW, disabled && 'opacity-50')} onPress={onPress}>
-      <RowLabel {...label} />
+      <RowContent {...label} />
       <View className={twMerge('size-6 items-center justify-center rounded-full border-[1.5px] border-outline', multiple && 'rounded-lg', selected && 'border-accent bg-accent')}>
         {selected && <Icon name="check-bold" size={15} colour="on-accent" />}
       </View>

@@ -10,7 +10,8 @@ import { confirmDiscard } from './confirm';
 import { SheetContent } from './sheet-content';
 import { useJoinSheetStack } from './sheet-stack';
 
-const MAX_WIDTH = 560;
+/** A form's width and its gutters, so that a sheet covers the form's footer button. */
+const MAX_WIDTH = 632;
 const ANIMATION_CONFIG = { duration: 280 };
 
 type SheetProps = SheetContentProps & {

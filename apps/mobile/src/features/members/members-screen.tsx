@@ -3,7 +3,7 @@ import { memberRoutes } from '@porchlight/contract/members';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/layout';
-import { Button, ErrorState, Skeleton, Text } from '@/components/ui';
+import { Button, ErrorState, RowGroupSkeleton, Text } from '@/components/ui';
 import { ConnectionBanner } from '@/features/home/components/connection-banner';
 import { useRead } from '@/lib/api/hooks';
 import { useMessage } from '@/lib/realtime/messages';
@@ -24,7 +24,7 @@ export function MembersScreen() {
         <ScreenBody>
           {error
             ? <ErrorState message={error.message} onRetry={refetch} />
-            : <Skeleton className="h-44" />}
+            : <RowGroupSkeleton rowCount={2} />}
         </ScreenBody>
       </Screen>
     );

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { IconDisc, Text, Touchable, useIsNarrow } from '@/components/ui';
+import { IconDisc, Text, Touchable, useHasSpaceForIcon, useIsNarrow } from '@/components/ui';
 import { formatInZone } from '@/lib/time';
 import { useHome, useSnapshot } from '@/stores/home-store';
 import { TOPIC_ICONS } from '../event-icons';
@@ -20,10 +20,11 @@ export function EventRow({ row: { event, isFirstOfDay, isLastOfDay } }: { row: E
     ? 'hub'
     : event.source;
   const isNarrow = useIsNarrow();
+  const hasSpaceForIcon = useHasSpaceForIcon();
   const time = <Text variant="secondary" className="tabular-nums">{formatInZone(event.at, timeZone, 'HH:mm')}</Text>;
   const content = (
     <>
-      <IconDisc {...TOPIC_ICONS[event.topic]} size={40} />
+      {hasSpaceForIcon && <IconDisc {...TOPIC_ICONS[event.topic]} size={40} />}
       <View className="flex-1">
         <Text variant="row">{event.summary}</Text>
         <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -1,7 +1,7 @@
 import type { FeedQuery } from '../use-event-feed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, ErrorState, ErrorText, Skeleton, Text } from '@/components/ui';
+import { Button, EmptyState, ErrorState, ErrorText, RowGroupSkeleton, Text } from '@/components/ui';
 
 type FeedPlaceholderProps = { query: FeedQuery; isFiltered: boolean; onClearFilter: () => void };
 
@@ -9,9 +9,8 @@ export function FeedPlaceholder({ query, isFiltered, onClearFilter }: FeedPlaceh
   const { t } = useTranslation('activity');
   if (query.isPending) {
     return (
-      <View accessible role="progressbar" aria-label={t('loading')} className="gap-2.5">
-        <Skeleton className="h-6 w-24 rounded-lg" />
-        <Skeleton className="h-80" />
+      <View accessible role="progressbar" aria-label={t('loading')}>
+        <RowGroupSkeleton rowCount={5} />
       </View>
     );
   }

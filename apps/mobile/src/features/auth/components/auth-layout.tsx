@@ -11,7 +11,7 @@ export function AuthLayout({ title, hint, children }: { title: string; hint?: st
   const navigation = useNavigation();
   return (
     <Screen>
-      <ScreenBody className="gap-2">
+      <ScreenBody width="wide" className="gap-2">
         {navigation.canGoBack() && <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />}
         <View className="w-full max-w-md grow justify-center gap-6 self-center">
           <View className="gap-2 px-2">

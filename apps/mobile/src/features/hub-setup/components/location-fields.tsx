@@ -1,9 +1,10 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import type { Coordinates } from '../get-coordinates';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Button, ErrorText, FormTextField } from '@/components/ui';
+import { twMerge } from 'tailwind-merge';
+import { Button, ErrorText, FormTextField, useIsNarrow } from '@/components/ui';
 import { getCoordinates } from '../get-coordinates';
 
 // The numeric keyboards of iOS have no minus sign.
@@ -26,6 +27,13 @@ export function LocateButton({ onFound }: { onFound: (coordinates: Coordinates) 
   );
 }
 
+/** Lays out two `DegreesField`s side by side, or stacked if their labels would not fit. */
+export function DegreesFieldPair({ children }: { children: ReactNode }) {
+  const isNarrow = useIsNarrow();
+  return <View className={twMerge('gap-3', !isNarrow && 'flex-row')}>{children}</View>;
+}
+
 export function DegreesField(props: ComponentProps<typeof FormTextField>) {
-  return <FormTextField className="flex-1" keyboardType={SIGNED_DECIMAL_KEYBOARD} autoCorrect={false} {...props} />;
+  const isNarrow = useIsNarrow();
+  return <FormTextField className={twMerge(!isNarrow && 'flex-1')} keyboardType={SIGNED_DECIMAL_KEYBOARD} autoCorrect={false} {...props} />;
 }

@@ -3,9 +3,8 @@ import type { ComponentProps } from 'react';
 import type { Coordinates } from '../get-coordinates';
 import { Field } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, FieldError, RowGroup, Section } from '@/components/ui';
-import { DegreesField, LocateButton } from './location-fields';
+import { DegreesField, DegreesFieldPair, LocateButton } from './location-fields';
 import { TimeZoneRow } from './time-zone-row';
 
 type LocationSectionProps = {
@@ -26,10 +25,10 @@ export function LocationSection({ form, getInputProps }: LocationSectionProps) {
     <Section title={t('locationTitle')} footnote={t('locationHint')}>
       <Card className="gap-4">
         <LocateButton onFound={setCoordinates} />
-        <View className="flex-row gap-3">
+        <DegreesFieldPair>
           <Field form={form} name="lat">{field => <DegreesField field={field} {...getInputProps('lat')} label={t('latitude')} />}</Field>
           <Field form={form} name="lon">{field => <DegreesField field={field} {...getInputProps('lon')} label={t('longitude')} />}</Field>
-        </View>
+        </DegreesFieldPair>
       </Card>
       <Field form={form} name="timeZone">
         {field => (

@@ -3,7 +3,7 @@ import type { SceneItem } from '@porchlight/contract/scenes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DevicePicture } from '@/components/art/device-picture';
-import { Card, Icon, Switch, Text, Touchable } from '@/components/ui';
+import { Card, Icon, Switch, Text, Touchable, useHasSpaceForIcon } from '@/components/ui';
 import { isAdjustable } from '@/features/devices/light/is-adjustable';
 import { LookControls } from '@/features/devices/light/look-controls';
 import { useTintName } from '@/features/devices/light/use-tint-name';
@@ -22,6 +22,7 @@ export function SceneLightCard({ light, item, expanded, onExpand, onChange }: Sc
   const { t } = useTranslation('devices');
   const tint = useTintName(item);
   const roomName = useRoomName();
+  const hasSpaceForIcon = useHasSpaceForIcon();
   const adjustable = item.on && isAdjustable(light);
   const look = item.on
     ? [
@@ -37,7 +38,7 @@ export function SceneLightCard({ light, item, expanded, onExpand, onChange }: Sc
     <Card className="py-0">
       <View className="flex-row items-center gap-2">
         <Touchable aria-expanded={adjustable && expanded} disabled={!adjustable} className="flex-1 flex-row items-center gap-3 py-3" onPress={() => onExpand(!expanded)}>
-          <DevicePicture type="light" state={item} size={40} />
+          {hasSpaceForIcon && <DevicePicture type="light" state={item} size={40} />}
           <View className="flex-1">
             <Text variant="row">{light.name}</Text>
             <Text variant="secondary">{look.filter(Boolean).join(' · ')}</Text>
