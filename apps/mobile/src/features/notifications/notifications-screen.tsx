@@ -2,7 +2,7 @@ import { alertRoutes } from '@porchlight/contract/alerts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, ScreenBody, TwoPane, useIsTwoPane } from '@/components/layout';
-import { ErrorState, Skeleton } from '@/components/ui';
+import { ErrorState, RowGroupSkeleton } from '@/components/ui';
 import { ConnectionBanner } from '@/features/home/components/connection-banner';
 import { useRead } from '@/lib/api/hooks';
 import { useMessage } from '@/lib/realtime/messages';
@@ -25,7 +25,7 @@ export function NotificationsScreen() {
         <ConnectionBanner />
         {isPending && (
           <View accessible role="progressbar" aria-label={t('loading')}>
-            <TwoPane first={<Skeleton className="h-44" />}><Skeleton className="h-64" /></TwoPane>
+            <TwoPane first={<RowGroupSkeleton rowCount={3} />}><RowGroupSkeleton rowCount={3} /></TwoPane>
           </View>
         )}
         {isLoadingError && <ErrorState title={t('loadFailed')} onRetry={() => void refetch()} />}
