@@ -1,6 +1,7 @@
 import type { Mail, Mailbox } from './mailbox';
 import type { Person } from './people';
 import { accountRoutes } from '@porchlight/contract/accounts';
+import { createClient } from './client/client';
 import { until } from './until';
 
 export const MAIL_SUBJECTS = { invitation: /invited you/, passwordReset: /^Reset your/, emailConfirmation: /^Confirm your/ };
@@ -25,6 +26,12 @@ export async function captureCode(mailbox: Mailbox, filter: MailFilter, sendRequ
   const startIndex = mailbox.messages.length;
   await sendRequest();
   return waitForCode(mailbox, filter, startIndex);
+}
+
+export function requestResetCode({ url, mailbox }: { url: string; mailbox: Mailbox }, { email }: { email: string }): Promise<string> {
+  return captureCode(mailbox, { to: email, subject: MAIL_SUBJECTS.passwordReset }, () => createClient(url).call(accountRoutes.requestPasswordReset, {
+    body: { email },
+  }));
 }
 
 /** Confirms the address with the code that sign-up sent. */

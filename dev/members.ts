@@ -28,3 +28,13 @@ export async function addMember(server: Server, owner: Person, invitee?: Person)
     membershipId,
   };
 }
+
+/** Like `addMember`, and then makes the member an owner. */
+export async function addOwner(server: Server, owner: Person, invitee?: Person): ReturnType<typeof addMember> {
+  const member = await addMember(server, owner, invitee);
+  await owner.call(memberRoutes.changeRole, {
+    params: { id: member.membershipId },
+    body: { role: 'owner' },
+  });
+  return member;
+}

@@ -1,6 +1,6 @@
 import type { Clock } from '@porchlight/domain/clock';
 import type { Logger } from 'pino';
-import type { Database } from './database/connect';
+import type { Database, Queries } from './database/connect';
 import type { Auth } from './features/accounts/auth';
 import type { HomeChange } from './features/homes/home-change';
 import type { Jobs } from './jobs/queue';
@@ -22,6 +22,8 @@ export type Context = {
   mailQueue: MailQueue;
   /** Each sees every change to a home just before it commits, and may add to its transaction. */
   observers: ((change: HomeChange) => Promise<void>)[];
+  /** Each revokes, in the reset's transaction, access that the user's previous password could have granted. */
+  passwordResetObservers: ((tx: Queries, userId: string) => Promise<void>)[];
   /** Runs `work` once a period until the server closes, never twice at once. */
   repeat: (period: number, work: () => Promise<unknown>) => void;
 };

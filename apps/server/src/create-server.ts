@@ -42,6 +42,7 @@ export async function createServer(given: Pick<Context, 'db' | 'mailer' | 'clock
       repeat: repeater.repeat,
     }),
     observers: [],
+    passwordResetObservers: [],
     repeat: repeater.repeat,
   };
 

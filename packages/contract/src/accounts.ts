@@ -84,7 +84,7 @@ export const accountRoutes = {
   resetPassword: {
     method: 'POST',
     url: '/auth/reset-password',
-    summary: 'Set a new password with a reset code, end every session and sign in',
+    summary: 'Set a new password with a reset code, end every session, link and sent invitation, and sign in',
     access: 'public',
     body: z.object({ code: codeInput, password: newPasswordInput }),
     response: sessionSchema,

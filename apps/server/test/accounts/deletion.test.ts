@@ -4,7 +4,7 @@ import { homeRoutes } from '@porchlight/contract/homes';
 import { hubRoutes } from '@porchlight/contract/hubs';
 import { memberRoutes } from '@porchlight/contract/members';
 import { setUpHome } from '@porchlight/dev/homes';
-import { addMember, sendInvitation } from '@porchlight/dev/members';
+import { addMember, addOwner, sendInvitation } from '@porchlight/dev/members';
 import { signIn, signUp } from '@porchlight/dev/people';
 import { expect, it } from 'vitest';
 import { setUpHomeWithReferences } from '../support/home-with-references';
@@ -17,15 +17,6 @@ function deleteAccount(person, password = person.password) {
   return person.call(accountRoutes.remove, {
     body: { password },
   });
-}
-
-async function addOwner(owner, invitee) {
-  const member = await addMember(stack, owner, invitee);
-  await owner.call(memberRoutes.changeRole, {
-    params: { id: member.membershipId },
-    body: { role: 'owner' },
-  });
-  return member;
 }
 
 /** Stores alert settings, a push token, commands, events and an alert for `person` in the home. */
@@ -55,7 +46,7 @@ it('leaves the id, address and name of the account, and the id of its home, in n
   await person.call(accountRoutes.changeProfile, {
     body: { displayName },
   });
-  await generateActivity(await addOwner(sharedHome.owner, person), sharedHome);
+  await generateActivity(await addOwner(stack, sharedHome.owner, person), sharedHome);
   await generateActivity(person, ownHome);
   await sendInvitation(stack, invitingHome.owner, person.email);
   await sendInvitation(stack, person.at(sharedHome.homeId), 'invitee@example.com');
@@ -121,7 +112,7 @@ it('disconnects the members of a deleted home', async () => {
 
 it('keeps a home that has another owner', async () => {
   const { owner, hub } = await setUpHome(stack);
-  const otherOwner = await addOwner(owner);
+  const otherOwner = await addOwner(stack, owner);
   await deleteAccount(owner);
   expect(await otherOwner.snapshot()).toMatchObject({
     role: 'owner',
@@ -141,7 +132,7 @@ it('keeps the home when a member deletes their account', async () => {
 
 it('deletes the home when both owners delete their accounts concurrently', async () => {
   const { owner, homeId } = await setUpHome(stack);
-  const otherOwner = await addOwner(owner);
+  const otherOwner = await addOwner(stack, owner);
   await Promise.all([
     deleteAccount(owner),
     deleteAccount(otherOwner),
@@ -157,7 +148,7 @@ it('previews only the homes that the account alone owns', async () => {
   ]);
   await addMember(stack, ownHome.owner);
   await sendInvitation(stack, ownHome.owner, 'pending@example.com');
-  await addOwner(sharedHome.owner, ownHome.owner);
+  await addOwner(stack, sharedHome.owner, ownHome.owner);
   await addMember(stack, otherHome.owner, ownHome.owner);
   expect(await ownHome.owner.call(accountRoutes.previewDeletion)).toEqual({
     homes: [

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { HOUR } from '@porchlight/contract/limits';
 import { createClient } from '@porchlight/dev/client/client';
-import { captureCode, MAIL_SUBJECTS, waitForCode } from '@porchlight/dev/mail-codes';
+import { MAIL_SUBJECTS, requestResetCode, waitForCode } from '@porchlight/dev/mail-codes';
 import { signIn, signUp } from '@porchlight/dev/people';
 import { describe, expect, it } from 'vitest';
 import { startSuiteStack } from '../support/suite-stack';
@@ -11,12 +11,6 @@ const stack = await startSuiteStack();
 const nobody = createClient(stack.url);
 const NEW_PASSWORD = 'a new password';
 const INVALID_CODE = { status: 400, code: 'invalid_code' };
-
-function requestResetCode({ email }) {
-  return captureCode(stack.mailbox, { to: email, subject: MAIL_SUBJECTS.passwordReset }, () => nobody.call(accountRoutes.requestPasswordReset, {
-    body: { email },
-  }));
-}
 
 function resetPassword(code, password = NEW_PASSWORD) {
   return nobody.call(accountRoutes.resetPassword, {
@@ -32,13 +26,15 @@ function changePassword(person, password = person.password) {
 describe.each([
   [
     'a reset',
-    async person => resetPassword(await requestResetCode(person)),
+    async person => resetPassword(await requestResetCode(stack, person)),
+    'Your Porchlight password was reset',
   ],
   [
     'a change',
     person => changePassword(person),
+    'Your Porchlight password was changed',
   ],
-])('after %s', (_name, setNewPassword) => {
+])('after %s', (_name, setNewPassword, subject) => {
   it('only the new password signs in', async () => {
     const person = await signUp(stack);
     await setNewPassword(person);
@@ -58,13 +54,13 @@ describe.each([
   it('the user is notified by mail', async () => {
     const person = await signUp(stack);
     await setNewPassword(person);
-    await expect.poll(() => stack.mailbox.messages).toContainEqual(expect.objectContaining({ to: person.email, subject: 'Your Porchlight password was changed' }));
+    await expect.poll(() => stack.mailbox.messages).toContainEqual(expect.objectContaining({ to: person.email, subject }));
   });
 });
 
 describe('password reset', () => {
   it('returns a session and confirms the address', async () => {
-    const { token } = await resetPassword(await requestResetCode(await signUp(stack)));
+    const { token } = await resetPassword(await requestResetCode(stack, await signUp(stack)));
     expect((await createClient(stack.url, { token }).call(accountRoutes.read)).user.emailConfirmed).toBe(true);
   });
 
@@ -80,7 +76,7 @@ describe('password reset', () => {
   });
 
   it('accepts a code once under concurrent requests', async () => {
-    const code = await requestResetCode(await signUp(stack));
+    const code = await requestResetCode(stack, await signUp(stack));
     const results = await Promise.allSettled([
       resetPassword(code),
       resetPassword(code),
@@ -89,26 +85,29 @@ describe('password reset', () => {
   });
 
   it('keeps the code valid when the new password is too short', async () => {
-    const code = await requestResetCode(await signUp(stack));
+    const code = await requestResetCode(stack, await signUp(stack));
     await expect(resetPassword(code, 'short')).rejects.toMatchObject({ field: 'password' });
     expect(await resetPassword(code)).toHaveProperty('token');
   });
 
   it('rejects a code after an hour', async () => {
-    const code = await requestResetCode(await signUp(stack));
+    const code = await requestResetCode(stack, await signUp(stack));
     await stack.setClock(stack.clock.now() + HOUR);
     await expect(resetPassword(code)).rejects.toMatchObject(INVALID_CODE);
   });
 
   it.each([
-    ['a newer code is requested', requestResetCode],
+    [
+      'a newer code is requested',
+      person => requestResetCode(stack, person),
+    ],
     [
       'the password is changed',
       person => changePassword(person),
     ],
   ])('rejects a code after %s', async (_name, invalidateCode) => {
     const person = await signUp(stack);
-    const code = await requestResetCode(person);
+    const code = await requestResetCode(stack, person);
     await invalidateCode(person);
     await expect(resetPassword(code)).rejects.toMatchObject(INVALID_CODE);
   });
@@ -120,7 +119,7 @@ describe('password reset', () => {
   });
 
   it('stores the code in no table', async () => {
-    const code = await requestResetCode(await signUp(stack));
+    const code = await requestResetCode(stack, await signUp(stack));
     expect(await findTablesContaining(stack, code)).toEqual([]);
     expect(await findTablesContaining(stack, code.replace('-', ''))).toEqual([]);
   });

@@ -4,6 +4,7 @@ import { setUpHome } from '@porchlight/dev/homes';
 import { addMember } from '@porchlight/dev/members';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startSuiteStack } from '../support/suite-stack';
+import { createOAuthRequests, extractTicket, getRedirectQuery, readText } from './oauth-requests';
 import { isTokenAccepted, unlinkService } from './support';
 
 const stack = await startSuiteStack({
@@ -18,52 +19,8 @@ const PKCE_QUERY = {
   code_challenge_method: 'S256',
 };
 
-function buildAuthorizeUrl(query = {}) {
-  const defaults = {
-    client_id: 'ifttt',
-    redirect_uri: ifttt.redirectUri,
-    response_type: 'code',
-    scope: 'ifttt',
-    state: 'a+b/c=',
-  };
-  return `${stack.url}/oauth/authorize?${new URLSearchParams({
-    ...defaults,
-    ...query,
-  })}`;
-}
-
-function submitForm(form, query) {
-  return fetch(buildAuthorizeUrl(query), {
-    method: 'POST',
-    body: new URLSearchParams(form),
-    redirect: 'manual',
-  });
-}
-
-const submitLogin = ({ email, password }, query) => submitForm({ email, password }, query);
-const readText = async response => (await response).text();
-const getRedirectQuery = response => Object.fromEntries(new URL(response.headers.get('location')).searchParams);
+const { buildAuthorizeUrl, submitForm, submitLogin, requestToken, exchangeCode } = createOAuthRequests(stack);
 const obtainCode = async query => getRedirectQuery(await submitLogin(owner, query)).code;
-
-async function requestToken(form) {
-  const response = await fetch(`${stack.url}/oauth/token`, {
-    method: 'POST',
-    body: new URLSearchParams({ client_id: 'ifttt', client_secret: ifttt.clientSecret, ...form }),
-  });
-  return {
-    status: response.status,
-    ...await response.json(),
-  };
-}
-
-function exchangeCode(code, form) {
-  return requestToken({
-    grant_type: 'authorization_code',
-    code,
-    redirect_uri: ifttt.redirectUri,
-    ...form,
-  });
-}
 const refreshToken = (tokens, form) => requestToken({ grant_type: 'refresh_token', refresh_token: tokens.refresh_token, ...form });
 
 describe('the authorization endpoint', () => {
@@ -144,7 +101,11 @@ describe('an owner of two homes', () => {
     const firstHome = await setUpHome(stack);
     const { homeId } = await setUpHome(stack, { owner: firstHome.owner, name: 'Cabin <b>' });
     const page = await readText(submitLogin(firstHome.owner));
-    return { page, homeId, ticket: /name="ticket" value="([^"]+)"/.exec(page)[1] };
+    return {
+      page,
+      homeId,
+      ticket: extractTicket(page),
+    };
   }
 
   it('links the selected home', async () => {

@@ -2,7 +2,7 @@ import type { ScreenProps } from '@/navigation/feature';
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorText, toast } from '@/components/ui';
+import { Button, ErrorText, Text, toast } from '@/components/ui';
 import { AuthLayout } from '@/features/auth/components/auth-layout';
 import { useWrite } from '@/lib/api/hooks';
 import { startSession } from '@/lib/session';
@@ -41,6 +41,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
       <form.Field name="password">
         {field => <NewPasswordField field={field} {...getInputProps('password')} onSubmitEditing={submit} />}
       </form.Field>
+      <Text variant="secondary">{t('reset.notice')}</Text>
       <ErrorText message={formError} />
       <View className="gap-2.5 pt-1">
         <Button label={t('savePassword')} loading={saving} onPress={submit} />

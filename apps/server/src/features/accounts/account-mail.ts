@@ -34,9 +34,26 @@ export const CODE_MAIL_BUILDERS: Record<AccountCodePurpose, (settings: Settings,
   }),
 };
 
+const SIGNED_OUT_NOTICE = 'Your other phones and tablets have been signed out. Sign in on them with the new password.';
+const RECOVERY_ADVICE = 'If this was not you, choose “Forgot password?” in the app now to take your account back.';
+
 export const PASSWORD_CHANGED_MAIL: MailTemplate = {
   subject: 'Your Porchlight password was changed',
   heading: 'Your password was changed',
-  paragraphs: ['Your other phones and tablets have been signed out. Sign in on them with the new password.'],
-  footer: 'If this was not you, choose “Forgot password?” in the app now to take your account back.',
+  paragraphs: [
+    SIGNED_OUT_NOTICE,
+    'If you linked Alexa, Google or IFTTT, they stay linked. If someone else knew your old password, unlink them in Settings, under Linked services.',
+  ],
+  footer: RECOVERY_ADVICE,
+};
+
+export const PASSWORD_RESET_MAIL: MailTemplate = {
+  subject: 'Your Porchlight password was reset',
+  heading: 'Your password was reset',
+  paragraphs: [
+    SIGNED_OUT_NOTICE,
+    'If you had linked Alexa, Google or IFTTT, they are now unlinked. You can link them again in Settings, under Linked services.',
+    'Invitations that you sent and nobody has accepted no longer work. If you own a home, open Members in Settings to resend them, and check that you know everyone there.',
+  ],
+  footer: RECOVERY_ADVICE,
 };

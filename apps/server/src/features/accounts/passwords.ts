@@ -2,20 +2,19 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import type { Caller } from '../access/admit';
 import type { Session } from './sign-in';
-import type { UserRow } from './tables';
 import { MINUTE } from '@porchlight/contract/limits';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { transaction } from '../../database/transaction';
 import { ApiError } from '../../http/errors';
 import { sharedRateLimit } from '../../http/rate-limit';
 import { consumeAccountCode, sendAccountCode } from './account-codes';
-import { PASSWORD_CHANGED_MAIL } from './account-mail';
+import { PASSWORD_CHANGED_MAIL, PASSWORD_RESET_MAIL } from './account-mail';
 import { openSession } from './sign-in';
 import { accountCodes, credentials, sessions, users } from './tables';
 import { getUser } from './user-record';
 
-type PasswordUpdate = { user: UserRow; passwordHash: string; exceptSessionId?: string };
+type PasswordUpdate = { userId: string; passwordHash: string; exceptSessionId?: string };
 
 /** Returns a rate-limited check of a signed-in user's password. It throws 403, because the app signs out on 401. */
 export function createPasswordVerifier(ctx: Context): (userId: string, password: string) => Promise<void> {
@@ -28,13 +27,12 @@ export function createPasswordVerifier(ctx: Context): (userId: string, password:
 }
 
 /** Stores `passwordHash`, invalidates the reset code and deletes the sessions. Returns the deleted sessions. */
-async function storePassword(ctx: Context, tx: Queries, { user, passwordHash, exceptSessionId }: PasswordUpdate): Promise<{ sessionId: string }[]> {
-  await tx.delete(accountCodes).where(and(eq(accountCodes.userId, user.id), eq(accountCodes.purpose, 'passwordReset')));
-  await tx.update(credentials).set({ password: passwordHash }).where(eq(credentials.userId, user.id));
-  await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_CHANGED_MAIL });
+async function storePassword(tx: Queries, { userId, passwordHash, exceptSessionId }: PasswordUpdate): Promise<{ sessionId: string }[]> {
+  await tx.delete(accountCodes).where(and(eq(accountCodes.userId, userId), eq(accountCodes.purpose, 'passwordReset')));
+  await tx.update(credentials).set({ password: passwordHash, updatedAt: sql`now()` }).where(eq(credentials.userId, userId));
   return tx
     .delete(sessions)
-    .where(and(eq(sessions.userId, user.id), exceptSessionId
+    .where(and(eq(sessions.userId, userId), exceptSessionId
       ? ne(sessions.id, exceptSessionId)
       : undefined))
     .returning({ sessionId: sessions.id });
@@ -43,7 +41,10 @@ async function storePassword(ctx: Context, tx: Queries, { user, passwordHash, ex
 export async function changePassword(ctx: Context, caller: Caller, newPassword: string): Promise<void> {
   const user = await getUser(ctx.db, caller.userId);
   const passwordHash = await hashPassword(newPassword);
-  const revokedSessions = await transaction(ctx.db, tx => storePassword(ctx, tx, { user, passwordHash, exceptSessionId: caller.sessionId }));
+  const revokedSessions = await transaction(ctx.db, async (tx) => {
+    await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_CHANGED_MAIL });
+    return storePassword(tx, { userId: user.id, passwordHash, exceptSessionId: caller.sessionId });
+  });
   await Promise.all(revokedSessions.map(session => ctx.bus.publish('accessEnded', session)));
 }
 
@@ -58,9 +59,12 @@ export async function resetPassword(ctx: Context, { code, password }: { code: st
   const passwordHash = await hashPassword(password);
   const { id: userId, email } = await transaction(ctx.db, async (tx) => {
     const user = await consumeAccountCode(ctx, tx, { purpose: 'passwordReset', code });
-    await storePassword(ctx, tx, { user, passwordHash });
+    await storePassword(tx, { userId: user.id, passwordHash });
+    for (const revokeAccess of ctx.passwordResetObservers)
+      await revokeAccess(tx, user.id);
+    await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_RESET_MAIL });
     return user;
   });
   await ctx.bus.publish('accessEnded', { userId });
-  return openSession(ctx, { email, password });
+  return (await openSession(ctx, { email, password })).session;
 }

@@ -33,7 +33,7 @@ export function addAccounts(api: Api, ctx: Context): void {
     return session;
   });
 
-  serve(accountRoutes.signIn, ({ body, ip }) => signIn(body, ip));
+  serve(accountRoutes.signIn, async ({ body, ip }) => (await signIn(body, ip)).session);
 
   serve(accountRoutes.signOut, async ({ caller: { sessionId } }) => {
     await ctx.db.delete(sessions).where(eq(sessions.id, sessionId));

@@ -31,6 +31,13 @@ export async function revokeHomeLinks(tx: Queries, homeId: string, service: Serv
   return revokeMatchingLinks(tx, and(eq(links.service, service), inArray(links.membershipId, membershipIds)));
 }
 
+/** Revokes the user's links in every home, and the codes that have not been exchanged yet. */
+export async function revokeUserLinks(tx: Queries, userId: string): Promise<RevokedLink[]> {
+  const membershipIds = tx.select({ id: memberships.id }).from(memberships).where(eq(memberships.userId, userId));
+  await tx.delete(authorizationCodes).where(inArray(authorizationCodes.membershipId, membershipIds));
+  return revokeMatchingLinks(tx, inArray(links.membershipId, membershipIds));
+}
+
 /** `isActiveLink` already rejects these links' tokens. Revoking keeps them from working again after a promotion. */
 export function revokeDemotedOwnersLinks(tx: Queries, homeId: string): Promise<RevokedLink[]> {
   const membershipIds = tx.select({ id: memberships.id }).from(memberships).where(and(eq(memberships.homeId, homeId), ne(memberships.role, 'owner')));

@@ -14,7 +14,7 @@ import { addIfttt } from './ifttt/routes';
 import { addOAuth } from './oauth/routes';
 import { createLinkIndex } from './reporting/link-index';
 import { observeChanges } from './reporting/observe-changes';
-import { deleteOrphanedLinks, revokeDemotedOwnersLinks, revokeHomeLinks } from './revoke-links';
+import { deleteOrphanedLinks, revokeDemotedOwnersLinks, revokeHomeLinks, revokeUserLinks } from './revoke-links';
 import { readServiceConfigs } from './service-config';
 import { links } from './tables';
 
@@ -66,6 +66,7 @@ export function addLinks({ serve, http }: Api, ctx: Context): void {
     if (setupChanged && index.mayHaveLinks(home.id))
       await reportUnlinks(tx, await revokeDemotedOwnersLinks(tx, home.id));
   });
+  ctx.passwordResetObservers.push(async (tx, userId) => reportUnlinks(tx, await revokeUserLinks(tx, userId)));
   ctx.bus.on('accessEnded', async (signal) => {
     if (!('sessionId' in signal))
       await revokeAndReport(deleteOrphanedLinks);

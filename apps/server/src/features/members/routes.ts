@@ -9,7 +9,7 @@ import { sharedRateLimit } from '../../http/rate-limit';
 import { createCodeAttemptLimit } from '../../mail/codes';
 import { acceptInvitation, countPendingInvitations } from './accept-invitation';
 import { changeRole, leaveHome, listMembers, removeMember } from './memberships';
-import { inviteMember, resendInvitation } from './send-invitation';
+import { expireSentInvitations, inviteMember, resendInvitation } from './send-invitation';
 import { memberships } from './tables';
 
 /** An expired invitation stays listed this long, so that an owner can resend it. */
@@ -25,6 +25,7 @@ export function addMembers({ serve }: Api, ctx: Context): void {
     await recipientLimit.take(recipient);
   }
 
+  ctx.passwordResetObservers.push((tx, userId) => expireSentInvitations(ctx, tx, userId));
   ctx.repeat(HOUR, () => ctx.db.delete(memberships).where(lte(memberships.expiresAt, isoNow(ctx, -EXPIRED_INVITATION_RETENTION))));
 
   serve(memberRoutes.list, async ({ caller }) => ({ members: await listMembers(ctx.db, caller.homeId) }));

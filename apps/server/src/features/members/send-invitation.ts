@@ -1,8 +1,11 @@
 import type { Membership } from '@porchlight/contract/members';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/connect';
 import type { Member } from '../access/admit';
 import type { MemberEdit } from './memberships';
 import { LIMITS } from '@porchlight/contract/limits';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import { isoNow } from '../../context';
 import { ApiError, byId, conflict, found, limitReached } from '../../http/errors';
 import { generateCode } from '../../mail/codes';
 import { buildInvitationMail } from './invitation-mail';
@@ -68,4 +71,11 @@ export function resendInvitation(ctx: Context, caller: Member, membershipId: str
       throw conflict('already_member', 'They have already accepted their invitation');
     return upsertInvitation(ctx, scope, invitedEmail);
   });
+}
+
+/** Invalidates the pending invitations that `userId` sent. They stay listed as expired, so that an owner can resend them. */
+export async function expireSentInvitations(ctx: Context, tx: Queries, userId: string): Promise<void> {
+  const now = isoNow(ctx);
+  const senderIds = tx.select({ id: memberships.id }).from(memberships).where(eq(memberships.userId, userId));
+  await tx.update(memberships).set({ codeHash: null, expiresAt: now }).where(and(inArray(memberships.invitedBy, senderIds), gt(memberships.expiresAt, now)));
 }

@@ -3,9 +3,8 @@ import type { Context } from '../../../context';
 import type { ExposedHome } from '../exposed-home';
 import type { OptionLists } from './fields';
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { ApiError } from '../../../http/errors';
-import { users } from '../../accounts/tables';
+import { findPasswordVersion } from '../../accounts/password-version';
 import { readExposedHome } from '../exposed-home';
 import { saveLink } from '../oauth/tokens';
 import { listOwnedHomes } from '../owned-homes';
@@ -44,13 +43,13 @@ function buildSamples(home: ExposedHome): object {
 }
 
 export async function setUpEndpointTests(ctx: Context, testEmail: string | undefined): Promise<object> {
-  const [user] = testEmail
-    ? await ctx.db.select({ id: users.id }).from(users).where(eq(users.email, testEmail))
+  const passwordVersion = testEmail
+    ? await findPasswordVersion(ctx.db, testEmail)
+    : undefined;
+  const [home] = passwordVersion
+    ? await listOwnedHomes(ctx.db, passwordVersion.userId)
     : [];
-  const [home] = user
-    ? await listOwnedHomes(ctx.db, user.id)
-    : [];
-  if (!home)
+  if (!passwordVersion || !home)
     throw new ApiError(409, { code: 'no_test_account', message: 'Set IFTTT_TEST_EMAIL to the address of an account that owns a home' });
 
   const samples = buildSamples(await readExposedHome(ctx.db, home.id));
@@ -60,6 +59,7 @@ export async function setUpEndpointTests(ctx: Context, testEmail: string | undef
     service: 'ifttt',
     membershipId: home.membershipId,
     homeId: home.id,
+    passwordVersion,
     accessToken,
     refreshToken,
   });

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
+import type { PasswordVersion } from '../../accounts/password-version';
 import type { ServiceConfigs } from '../service-config';
 import type { AuthorizationRequest } from './authorization-request';
 import OAuth2Server from '@node-oauth/oauth2-server';
@@ -8,13 +9,15 @@ import { LINKED_SERVICES_PATH } from '@porchlight/contract/links';
 import * as z from 'zod';
 import { ApiError, forbidden, invalid, SERVER_FAULT } from '../../../http/errors';
 import { readInput } from '../../../http/read-input';
-import { bearerHeaders } from '../../accounts/auth';
-import { createSignIn } from '../../accounts/sign-in';
+import { isCurrentPassword } from '../../accounts/password-version';
+import { closeSession, createSignIn } from '../../accounts/sign-in';
 import { listOwnedHomes } from '../owned-homes';
 import { PROTOCOL_ROUTE } from '../protocol-route';
 import { parseAuthorizationRequest } from './authorization-request';
 import { sendFailurePage, sendHomeSelectionPage, sendSignInPage } from './consent-pages';
 import { issueTicket, verifyTicket } from './sign-in-ticket';
+
+const EXPIRED_PAGE_MESSAGE = 'This page has expired. Sign in again.';
 
 const formSchema = z.object({
   email: z.string(),
@@ -27,20 +30,17 @@ type Submission = { request: AuthorizationRequest; form: z.infer<typeof formSche
 export function addAuthorizationEndpoint(http: FastifyInstance, ctx: Context, { oauth, configs }: { oauth: OAuth2Server; configs: ServiceConfigs }): void {
   const signIn = createSignIn(ctx);
 
-  /** Returns the user's id. */
-  async function authenticateUser({ request, form, ip }: Submission): Promise<string> {
+  async function authenticateUser({ request, form, ip }: Submission): Promise<PasswordVersion> {
     if (form.ticket) {
-      const userId = await verifyTicket(ctx, form.ticket, request.client_id);
-      if (!userId)
-        throw invalid('This page has expired. Sign in again.');
-      return userId;
+      const passwordVersion = await verifyTicket(ctx, form.ticket, request.client_id);
+      if (!passwordVersion)
+        throw invalid(EXPIRED_PAGE_MESSAGE);
+      return passwordVersion;
     }
-    const { token, user } = await signIn(readInput(accountRoutes.signIn.body, form), ip);
+    const { session, passwordVersion } = await signIn(readInput(accountRoutes.signIn.body, form), ip);
     // Only the password check is needed, not the app session that it opens.
-    await ctx.auth.api.signOut({
-      headers: bearerHeaders(token),
-    });
-    return user.id;
+    await closeSession(ctx, session);
+    return passwordVersion;
   }
 
   /** Returns the vendor's redirect URI, with either a code or an OAuth error. */
@@ -62,8 +62,8 @@ export function addAuthorizationEndpoint(http: FastifyInstance, ctx: Context, { 
 
   async function handleSubmission(submission: Submission, reply: FastifyReply): Promise<FastifyReply> {
     const { request, form } = submission;
-    const userId = await authenticateUser(submission);
-    const homes = await listOwnedHomes(ctx.db, userId);
+    const passwordVersion = await authenticateUser(submission);
+    const homes = await listOwnedHomes(ctx.db, passwordVersion.userId);
     if (homes.length === 0)
       throw forbidden('owner_only', 'Only the owner of a home can link it. Sign in with the owner\'s account.');
 
@@ -71,8 +71,13 @@ export function addAuthorizationEndpoint(http: FastifyInstance, ctx: Context, { 
       ? homes.find(({ id }) => id === form.homeId)
       : homes[0];
     if (!home)
-      return sendHomeSelectionPage(reply, request, { homes, ticket: form.ticket || await issueTicket(ctx, userId, request.client_id) });
-    return reply.redirect(await issueCode(request, home.membershipId), 303);
+      return sendHomeSelectionPage(reply, request, { homes, ticket: form.ticket || await issueTicket(ctx, passwordVersion, request.client_id) });
+
+    const redirectUrl = await issueCode(request, home.membershipId);
+    // A concurrent reset may have missed the new code, which is useless as long as it is not disclosed.
+    if (!await isCurrentPassword(ctx.db, passwordVersion))
+      throw invalid(EXPIRED_PAGE_MESSAGE);
+    return reply.redirect(redirectUrl, 303);
   }
 
   const routeOptions = {

@@ -7,6 +7,8 @@ import { MINUTE } from '@porchlight/contract/limits';
 import { serviceSchema } from '@porchlight/contract/links';
 import { and, eq, lt } from 'drizzle-orm';
 import { isoNow } from '../../../context';
+import { passwordVersionColumns, toPasswordVersion } from '../../accounts/password-version';
+import { credentials } from '../../accounts/tables';
 import { memberships } from '../../members/tables';
 import { isActiveLink } from '../active-links';
 import { authorizationCodes, links, refreshTokens } from '../tables';
@@ -55,13 +57,14 @@ export function createModel(ctx: Context, configs: ServiceConfigs): Model {
 
     async getAuthorizationCode(authorizationCode) {
       const [row] = await db
-        .select({ code: authorizationCodes, homeId: memberships.homeId })
+        .select({ code: authorizationCodes, homeId: memberships.homeId, credential: passwordVersionColumns })
         .from(authorizationCodes)
         .innerJoin(memberships, and(eq(memberships.id, authorizationCodes.membershipId), eq(memberships.role, 'owner')))
+        .innerJoin(credentials, eq(credentials.userId, memberships.userId))
         .where(eq(authorizationCodes.hash, hashToken(authorizationCode)));
       if (!row)
         return null;
-      const { code, homeId } = row;
+      const { code, homeId, credential } = row;
       const remainingLifetime = Date.parse(code.expiresAt) - ctx.clock.now();
       return {
         authorizationCode,
@@ -71,7 +74,11 @@ export function createModel(ctx: Context, configs: ServiceConfigs): Model {
         scope: code.scope ?? undefined,
         codeChallenge: code.codeChallenge ?? undefined,
         client: toClient(code.service),
-        user: { membershipId: code.membershipId, homeId },
+        user: {
+          membershipId: code.membershipId,
+          homeId,
+          passwordVersion: toPasswordVersion(credential),
+        },
       };
     },
 
@@ -86,6 +93,7 @@ export function createModel(ctx: Context, configs: ServiceConfigs): Model {
           service: serviceSchema.parse(client.id),
           membershipId: user.membershipId,
           homeId: user.homeId,
+          passwordVersion: user.passwordVersion,
           accessToken,
           refreshToken,
           scope,

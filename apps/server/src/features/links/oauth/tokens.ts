@@ -1,13 +1,16 @@
 import type { Service } from '@porchlight/contract/links';
 import type { Context } from '../../../context';
+import type { PasswordVersion } from '../../accounts/password-version';
 import type { ActiveLink } from '../active-links';
 import { hash, timingSafeEqual } from 'node:crypto';
+import OAuth2Server from '@node-oauth/oauth2-server';
 import { HOUR } from '@porchlight/contract/limits';
 import { and, eq, lt, max, sql } from 'drizzle-orm';
 import { isoNow } from '../../../context';
 import { prepared } from '../../../database/prepared';
 import { transaction } from '../../../database/transaction';
 import { found } from '../../../http/errors';
+import { isCurrentPassword } from '../../accounts/password-version';
 import { memberships } from '../../members/tables';
 import { activeLinkColumns, isActiveLink } from '../active-links';
 import { accessTokens, links, refreshTokens } from '../tables';
@@ -32,10 +35,10 @@ function buildAccessTokenRow(ctx: Context, accessToken: string, refreshTokenHash
   };
 }
 
-type NewLink = { service: Service; membershipId: string; homeId: string; accessToken: string; refreshToken: string; scope?: string[] };
+type NewLink = { service: Service; membershipId: string; homeId: string; passwordVersion: PasswordVersion; accessToken: string; refreshToken: string; scope?: string[] };
 
 /** Creates or reactivates the link and stores its first tokens. Tokens from the owner's other vendor accounts stay valid. */
-export async function saveLink(ctx: Context, { service, membershipId, homeId, accessToken, refreshToken, scope }: NewLink): Promise<void> {
+export async function saveLink(ctx: Context, { service, membershipId, homeId, passwordVersion, accessToken, refreshToken, scope }: NewLink): Promise<void> {
   const fields = {
     status: 'linked',
     linkedAt: isoNow(ctx),
@@ -43,6 +46,8 @@ export async function saveLink(ctx: Context, { service, membershipId, homeId, ac
   } as const;
   const refreshTokenHash = hashToken(refreshToken);
   await transaction(ctx.db, async (tx) => {
+    if (!await isCurrentPassword(tx, passwordVersion))
+      throw new OAuth2Server.InvalidGrantError('Invalid grant: the password changed during the exchange');
     const link = found(await tx
       .insert(links)
       .values({ ...fields, service, membershipId })
