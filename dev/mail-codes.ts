@@ -4,7 +4,12 @@ import { accountRoutes } from '@porchlight/contract/accounts';
 import { createClient } from './client/client';
 import { until } from './until';
 
-export const MAIL_SUBJECTS = { invitation: /invited you/, passwordReset: /^Reset your/, emailConfirmation: /^Confirm your/ };
+export const MAIL_SUBJECTS = {
+  invitation: /invited you/,
+  passwordReset: /^Reset your/,
+  emailConfirmation: /^Confirm your/,
+  emailChange: /^Your code to change/,
+};
 
 type MailFilter = { to: string; subject: RegExp };
 
@@ -31,6 +36,12 @@ export async function captureCode(mailbox: Mailbox, filter: MailFilter, sendRequ
 export function requestResetCode({ url, mailbox }: { url: string; mailbox: Mailbox }, { email }: { email: string }): Promise<string> {
   return captureCode(mailbox, { to: email, subject: MAIL_SUBJECTS.passwordReset }, () => createClient(url).call(accountRoutes.requestPasswordReset, {
     body: { email },
+  }));
+}
+
+export function requestEmailChangeCode({ mailbox }: { mailbox: Mailbox }, person: Person, newEmail: string): Promise<string> {
+  return captureCode(mailbox, { to: newEmail, subject: MAIL_SUBJECTS.emailChange }, () => person.call(accountRoutes.requestEmailChange, {
+    body: { email: newEmail, password: person.password },
   }));
 }
 

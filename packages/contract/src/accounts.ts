@@ -102,6 +102,21 @@ export const accountRoutes = {
     access: 'public',
     body: z.object({ code: codeInput }),
   },
+  requestEmailChange: {
+    method: 'POST',
+    url: '/account/email-change',
+    summary: 'Send a code to a new e-mail address; the account keeps its address until the code is used',
+    access: 'user',
+    body: z.object({ email: emailInput, password: passwordInput }),
+  },
+  changeEmail: {
+    method: 'PUT',
+    url: '/account/email',
+    summary: 'Change the e-mail address with the code that was sent to the new one',
+    access: 'user',
+    body: z.object({ email: emailInput, code: codeInput }),
+    response: userSchema,
+  },
   previewDeletion: {
     method: 'GET',
     url: '/account/deletion',

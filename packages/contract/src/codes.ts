@@ -7,7 +7,12 @@ export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 10;
 
 /** In milliseconds, by purpose. */
-export const CODE_LIFETIMES = { passwordReset: HOUR, emailConfirmation: DAY, invitation: 7 * DAY } as const;
+export const CODE_LIFETIMES = {
+  passwordReset: HOUR,
+  emailConfirmation: DAY,
+  emailChange: HOUR,
+  invitation: 7 * DAY,
+} as const;
 export type CodePurpose = keyof typeof CODE_LIFETIMES;
 
 const MISSING_CODE = 'Enter the code from the e-mail';

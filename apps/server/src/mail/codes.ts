@@ -7,18 +7,21 @@ import { isoNow } from '../context';
 import { ApiError } from '../http/errors';
 import { sharedRateLimit } from '../http/rate-limit';
 
-/** Keyed with AUTH_SECRET, so a database dump is not enough to brute-force a code. `code` is the output of `codeInput`. */
-export function hashCode({ settings }: Context, code: string): string {
-  return createHmac('sha256', settings.AUTH_SECRET).update(`mailed code:${code}`).digest('base64url');
+/**
+ * Keyed with AUTH_SECRET, so a database dump is not enough to brute-force a code. `code` is the output of `codeInput`.
+ * A code that was generated with a `boundEmail` matches only with the same one.
+ */
+export function hashCode({ settings }: Context, code: string, boundEmail = ''): string {
+  return createHmac('sha256', settings.AUTH_SECRET).update(`mailed code:${code}${boundEmail}`).digest('base64url');
 }
 
 /** Returns the formatted `code` to send, and the `columns` to store. */
-export function generateCode(ctx: Context, purpose: CodePurpose): { code: string; columns: { codeHash: string; expiresAt: string } } {
+export function generateCode(ctx: Context, purpose: CodePurpose, boundEmail?: string): { code: string; columns: { codeHash: string; expiresAt: string } } {
   const code = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
   return {
     code: formatCode(code),
     columns: {
-      codeHash: hashCode(ctx, code),
+      codeHash: hashCode(ctx, code, boundEmail),
       expiresAt: isoNow(ctx, CODE_LIFETIMES[purpose]),
     },
   };

@@ -27,6 +27,8 @@ export const ROUTE_EXPECTATIONS = {
   'DELETE /account': SIGNED_IN,
   'PUT /account/password': SIGNED_IN,
   'POST /account/confirmation': SIGNED_IN,
+  'POST /account/email-change': SIGNED_IN,
+  'PUT /account/email': SIGNED_IN,
   'GET /account/deletion': SIGNED_IN,
 
   'GET /members': OWNERS,

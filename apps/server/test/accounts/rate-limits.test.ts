@@ -47,6 +47,16 @@ it.each([
   },
   { limit: 5, route: accountRoutes.requestEmailConfirmation },
   {
+    limit: 10,
+    route: accountRoutes.requestEmailChange,
+    body: { email: 'new@example.com', password: 'wrong password' },
+  },
+  {
+    limit: 20,
+    route: accountRoutes.changeEmail,
+    body: { email: 'new@example.com', code: WRONG_CODE },
+  },
+  {
     limit: 20,
     route: accountRoutes.resetPassword,
     body: { code: WRONG_CODE, password: 'a new password' },
@@ -64,6 +74,27 @@ it.each([
 ])('limits $route.method $route.url to $limit attempts', async ({ limit, route, body }) => {
   const person = await signUp(stack);
   expect(await countRequestsBeforeLimit(() => person.attempt(route, { body }))).toBe(limit);
+});
+
+it.each([
+  {
+    limit: 5,
+    scope: 'recipient',
+    getEmail: () => 'new@example.com',
+  },
+  {
+    limit: 10,
+    scope: 'user',
+    getEmail: index => `new-${index}@example.com`,
+  },
+])('limits address change codes to $limit for one $scope', async ({ limit, getEmail }) => {
+  const person = await signUp(stack);
+  expect(await countRequestsBeforeLimit(index => person.attempt(accountRoutes.requestEmailChange, {
+    body: {
+      email: getEmail(index),
+      password: person.password,
+    },
+  }))).toBe(limit);
 });
 
 it('limits invitations to 5 for one recipient, resends included', async () => {

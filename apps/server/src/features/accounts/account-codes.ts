@@ -1,23 +1,30 @@
+import type { SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import type { AccountCodePurpose, UserRow } from './tables';
 import { CODE_LIFETIMES } from '@porchlight/contract/codes';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { isoNow } from '../../context';
 import { transaction } from '../../database/transaction';
-import { found } from '../../http/errors';
 import { createInvalidCodeError, generateCode, hashCode } from '../../mail/codes';
 import { CODE_MAIL_BUILDERS } from './account-mail';
 import { accountCodes, users } from './tables';
+import { lockUser } from './user-record';
 
-/** Mails a new code to `user`, which invalidates their previous code for `purpose`. */
-export async function sendAccountCode(ctx: Context, user: Pick<UserRow, 'id' | 'email'>, purpose: AccountCodePurpose): Promise<void> {
-  const { code, columns } = generateCode(ctx, purpose);
+/** With `newEmail`, the code is sent to that address instead of the user's, and is valid only together with it. */
+type CodeScope = { purpose: AccountCodePurpose; newEmail?: string };
+
+/** Mails a new code, which invalidates the previous code of `user` for `purpose`. */
+export async function sendAccountCode(ctx: Context, user: Pick<UserRow, 'id' | 'email'>, { purpose, newEmail }: CodeScope): Promise<void> {
+  const { code, columns } = generateCode(ctx, purpose, newEmail);
   const mail = {
-    to: user.email,
+    to: newEmail ?? user.email,
     ...CODE_MAIL_BUILDERS[purpose](ctx.settings, code),
   };
   await transaction(ctx.db, async (tx) => {
+    // After a concurrent address change, the previous address must not receive a valid code.
+    if ((await lockUser(tx, user.id)).email !== user.email)
+      return;
     await tx
       .insert(accountCodes)
       .values({ userId: user.id, purpose, ...columns })
@@ -29,13 +36,18 @@ export async function sendAccountCode(ctx: Context, user: Pick<UserRow, 'id' | '
   });
 }
 
+export function matchAccountCode(ctx: Context, code: string, { purpose, newEmail }: CodeScope): SQL | undefined {
+  return and(eq(accountCodes.codeHash, hashCode(ctx, code, newEmail)), eq(accountCodes.purpose, purpose), gt(accountCodes.expiresAt, isoNow(ctx)));
+}
+
 /** Deletes the code and returns its user. Any mailed code proves access to the mailbox, so this also confirms the address. */
 export async function consumeAccountCode(ctx: Context, tx: Queries, { purpose, code }: { purpose: AccountCodePurpose; code: string }): Promise<UserRow> {
-  const [consumed] = await tx
-    .delete(accountCodes)
-    .where(and(eq(accountCodes.codeHash, hashCode(ctx, code)), eq(accountCodes.purpose, purpose), gt(accountCodes.expiresAt, isoNow(ctx))))
-    .returning();
-  if (!consumed)
+  const matchesCode = matchAccountCode(ctx, code, { purpose });
+  const userIds = tx.select({ userId: accountCodes.userId }).from(accountCodes).where(matchesCode);
+  // Other transactions lock the user before the code, so the same order avoids deadlocks.
+  const [user] = await tx.update(users).set({ emailVerified: true }).where(inArray(users.id, userIds)).returning();
+  const { rowCount } = await tx.delete(accountCodes).where(matchesCode);
+  if (!user || !rowCount)
     throw createInvalidCodeError();
-  return found(await tx.update(users).set({ emailVerified: true }).where(eq(users.id, consumed.userId)).returning(), 'Account');
+  return user;
 }

@@ -32,6 +32,21 @@ export const CODE_MAIL_BUILDERS: Record<AccountCodePurpose, (settings: Settings,
     code: { label: CODE_LABEL, value: code },
     footer: 'If you did not sign up for Porchlight, you can ignore this. No alerts will be sent to you.',
   }),
+  emailChange: (_settings, code) => ({
+    subject: 'Your code to change your Porchlight address',
+    heading: 'Is this your new address?',
+    paragraphs: [`Once you enter the code, you sign in with this address and your alerts come here. It works once, within ${CODE_LIFETIMES.emailChange / MINUTE} minutes.`],
+    code: { label: 'Type this code into the app:', value: code },
+    footer: 'If you did not ask for this, you can ignore it. Nothing changes without the code.',
+  }),
+};
+
+// The new address is left out, because someone else may now read the previous mailbox.
+export const EMAIL_CHANGED_MAIL: MailTemplate = {
+  subject: 'Your Porchlight address was changed',
+  heading: 'Your e-mail address was changed',
+  paragraphs: ['Your account now has another address, which you use to sign in. Alerts and password reset links no longer come here.'],
+  footer: 'If this was not you, someone knows your password. In the app, change the address back and then reset the password. If you are signed out, contact whoever runs your Porchlight service.',
 };
 
 const SIGNED_OUT_NOTICE = 'Your other phones and tablets have been signed out. Sign in on them with the new password.';

@@ -40,7 +40,7 @@ export function addConfirmationRoutes({ serve, http }: Api, ctx: Context): void 
     if (user.emailVerified)
       throw conflict('already_confirmed', 'Your address is already confirmed');
     await requestLimit.take(user.email);
-    await sendAccountCode(ctx, user, 'emailConfirmation');
+    await sendAccountCode(ctx, user, { purpose: 'emailConfirmation' });
   });
 
   http.register(async (pages) => {

@@ -2,16 +2,12 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/connect';
 import type { HomeRow } from '../homes/tables';
 import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import { found } from '../../http/errors';
 import { changeHomes } from '../homes/home-change';
 import { homes } from '../homes/tables';
 import { releaseHub } from '../hubs/release';
 import { memberships } from '../members/tables';
 import { users } from './tables';
-
-function selectHomeIds(db: Queries, userId: string) {
-  return db.select({ homeId: memberships.homeId }).from(memberships).where(eq(memberships.userId, userId));
-}
+import { lockUser, selectHomeIds } from './user-record';
 
 function lockHomes(tx: Queries, userId: string): Promise<HomeRow[]> {
   return tx.select().from(homes).where(inArray(homes.id, selectHomeIds(tx, userId))).orderBy(homes.id).for('no key update');
@@ -38,7 +34,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<void>
   await changeHomes(ctx, async (tx, open) => {
     // Other transactions lock a home before they reference a user, so the same order avoids deadlocks.
     await lockHomes(tx, userId);
-    const user = found(await tx.select().from(users).where(eq(users.id, userId)).for('update'), 'Account');
+    const user = await lockUser(tx, userId);
     // The user lock blocks new memberships. This second read includes any that committed before it.
     const userHomes = await lockHomes(tx, userId);
     const solelyOwnedIds = (await listSolelyOwnedHomes(tx, userId)).map(home => home.id);

@@ -4,7 +4,7 @@ import type { Caller } from '../access/admit';
 import type { Session } from './sign-in';
 import { MINUTE } from '@porchlight/contract/limits';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { transaction } from '../../database/transaction';
 import { ApiError } from '../../http/errors';
 import { sharedRateLimit } from '../../http/rate-limit';
@@ -26,9 +26,9 @@ export function createPasswordVerifier(ctx: Context): (userId: string, password:
   });
 }
 
-/** Stores `passwordHash`, invalidates the reset code and deletes the sessions. Returns the deleted sessions. */
+/** Stores `passwordHash`, invalidates the reset and address change codes, and deletes the sessions. Returns the deleted sessions. */
 async function storePassword(tx: Queries, { userId, passwordHash, exceptSessionId }: PasswordUpdate): Promise<{ sessionId: string }[]> {
-  await tx.delete(accountCodes).where(and(eq(accountCodes.userId, userId), eq(accountCodes.purpose, 'passwordReset')));
+  await tx.delete(accountCodes).where(and(eq(accountCodes.userId, userId), inArray(accountCodes.purpose, ['passwordReset', 'emailChange'])));
   await tx.update(credentials).set({ password: passwordHash, updatedAt: sql`now()` }).where(eq(credentials.userId, userId));
   return tx
     .delete(sessions)
@@ -52,7 +52,7 @@ export async function changePassword(ctx: Context, caller: Caller, newPassword: 
 export async function requestPasswordReset(ctx: Context, email: string): Promise<void> {
   const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
   if (user)
-    await sendAccountCode(ctx, user, 'passwordReset');
+    await sendAccountCode(ctx, user, { purpose: 'passwordReset' });
 }
 
 export async function resetPassword(ctx: Context, { code, password }: { code: string; password: string }): Promise<Session> {

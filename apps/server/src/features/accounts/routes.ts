@@ -9,6 +9,7 @@ import { memberships } from '../members/tables';
 import { sendAccountCode } from './account-codes';
 import { addConfirmationRoutes } from './confirmation-routes';
 import { deleteAccount, listSolelyOwnedHomes } from './delete-account';
+import { addEmailChangeRoutes } from './email-change-routes';
 import { addPasswordRoutes } from './password-routes';
 import { createPasswordVerifier } from './passwords';
 import { pruneExpiredSessionsAndCodes } from './prune';
@@ -23,13 +24,14 @@ export function addAccounts(api: Api, ctx: Context): void {
   const verifyPassword = createPasswordVerifier(ctx);
 
   addConfirmationRoutes(api, ctx);
+  addEmailChangeRoutes(api, ctx);
   addPasswordRoutes(api, ctx);
   ctx.repeat(HOUR, () => pruneExpiredSessionsAndCodes(ctx));
 
   serve(accountRoutes.signUp, async ({ body, ip }) => {
     const session = await signUp(body, ip);
     // The account exists by now, and the user can request another code.
-    await sendAccountCode(ctx, session.user, 'emailConfirmation').catch(err => ctx.log.error({ err }, 'Failed to enqueue the confirmation mail'));
+    await sendAccountCode(ctx, session.user, { purpose: 'emailConfirmation' }).catch(err => ctx.log.error({ err }, 'Failed to enqueue the confirmation mail'));
     return session;
   });
 
