@@ -88,6 +88,37 @@ test('the address is confirmed through the mailed link, without the app', async 
   expect((await person.call(accountRoutes.read)).user.emailConfirmed).toBe(true);
 });
 
+test('the address is changed with the code that is mailed to the new one', async ({ page, stack, openHome, mailTo }) => {
+  const { owner } = await openHome({}, '/account');
+  const newEmail = `new-${owner.email}`;
+  await getButton(page, 'Change e-mail address').click();
+  await getField(page, 'New e-mail address').fill(newEmail);
+  await getField(page, 'Current password').fill(owner.password);
+  await auditScreen(page, 'change-email');
+  await getButton(page, 'Send code').click();
+  await getField(page, 'Code').fill(extractCode(await mailTo(newEmail, MAIL_SUBJECTS.emailChange)));
+  await auditScreen(page, 'change-email-code');
+  await getButton(page, 'Change address').click();
+
+  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  await expect(page.getByText(newEmail, { exact: true })).toBeVisible();
+  expect((await signIn(stack, { email: newEmail, password: owner.password })).user.id).toBe(owner.user.id);
+});
+
+test('a mistyped address is corrected from the confirmation screen', async ({ page, openHome, mailTo }) => {
+  const { owner } = await openHome({}, '/confirm-email');
+  const newEmail = `new-${owner.email}`;
+  await getButton(page, 'Wrong address? Change it').click();
+  await getField(page, 'New e-mail address').fill(newEmail);
+  await getField(page, 'Current password').fill(owner.password);
+  await getButton(page, 'Send code').click();
+  await expect(getButton(page, 'Change address')).toBeVisible();
+  await getField(page, 'Code').fill(extractCode(await mailTo(newEmail, MAIL_SUBJECTS.emailChange)));
+  await getButton(page, 'Change address').click();
+
+  await expect(page.getByText(`Alerts can now reach you at ${newEmail}.`)).toBeVisible();
+});
+
 test('deleting the account names the home that goes with it, then signs out', async ({ page, stack, openAs, guard }) => {
   guard.allow(ACCESS_REVOKED_LOGS);
   const { owner } = await setUpHome(stack);

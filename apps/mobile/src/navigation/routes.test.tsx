@@ -26,6 +26,7 @@ const HEADING_BY_ROUTE = {
   Members: 'Members',
   Invitation: 'Join a home',
   Account: 'Account',
+  ChangeEmail: 'Change e-mail address',
   ChangePassword: 'Change password',
   ConfirmEmail: 'Confirm your address',
   DeleteAccount: 'Delete account',

@@ -24,6 +24,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
                 : <Row icon="email-alert-outline" tone="warning" label={t('email.label')} value={t('email.unconfirmed')} onPress={() => navigation.navigate('ConfirmEmail')} />}
             </>
           )}
+          <Row icon="email-edit-outline" tone="info" label={t('changeEmail.title')} onPress={() => navigation.navigate('ChangeEmail')} />
           <Row icon="lock-outline" tone="voice" label={t('change.title')} onPress={() => navigation.navigate('ChangePassword')} />
         </RowGroup>
         <RowGroup>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { USER } from '@/test/fixtures';
 import { mockResponse, requests } from '@/test/mock-server';
@@ -53,6 +53,48 @@ it('stays signed in after a wrong current password', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Save new password' }));
   expect(await screen.findByText('That is not your current password')).toBeOnTheScreen();
   expect(tokenStore.clear).not.toHaveBeenCalled();
+});
+
+describe('changing the e-mail address', () => {
+  async function submitNewEmail() {
+    await fireEvent.changeText(await screen.findByLabelText('New e-mail address'), ' New@Example.com ');
+    await fireEvent.changeText(screen.getByLabelText('Current password'), 'long enough');
+    await fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  }
+
+  it('sends the code with the normalised address', async () => {
+    await renderApp({
+      path: 'change-email',
+      responses: { 'POST /account/email-change': undefined, 'PUT /account/email': USER },
+    });
+    await submitNewEmail();
+    await fireEvent.changeText(await screen.findByLabelText('Code'), 'abcde-12345');
+    await fireEvent.press(screen.getByRole('button', { name: 'Change address' }));
+    await waitFor(() => expect(screen.queryByLabelText('Code')).not.toBeOnTheScreen());
+    expect(requests.flatMap(request => request.body ?? [])).toEqual([
+      { email: 'new@example.com', password: 'long enough' },
+      { email: 'new@example.com', code: 'ABCDE12345' },
+    ]);
+  });
+
+  it('keeps the address when the user goes back to correct it', async () => {
+    await renderApp({
+      path: 'change-email',
+      responses: { 'POST /account/email-change': undefined },
+    });
+    await submitNewEmail();
+    await fireEvent.press(await screen.findByRole('button', { name: 'Wrong address? Change it' }));
+    expect(await screen.findByLabelText('New e-mail address')).toHaveDisplayValue('new@example.com');
+  });
+
+  it('shows that the address is taken', async () => {
+    await renderApp({ path: 'change-email' });
+    mockResponse('POST /account/email-change', {
+      error: { code: 'email_taken', message: 'Another account already uses that address', field: 'email' },
+    }, 409);
+    await submitNewEmail();
+    expect(await screen.findByText('Another account already uses that address')).toBeOnTheScreen();
+  });
 });
 
 it('clears the token after deleting the account', async () => {

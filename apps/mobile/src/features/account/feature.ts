@@ -1,5 +1,6 @@
 import type { Feature } from '@/navigation/feature';
 import { AccountScreen } from './account-screen';
+import { ChangeEmailScreen } from './change-email-screen';
 import { ChangePasswordScreen } from './change-password-screen';
 import { ConfirmEmailScreen } from './confirm-email-screen';
 import { DeleteAccountScreen } from './delete-account-screen';
@@ -8,6 +9,7 @@ import { ResetPasswordScreen } from './reset-password-screen';
 
 export type AccountParams = {
   Account: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   ConfirmEmail: undefined;
   DeleteAccount: undefined;
@@ -18,6 +20,7 @@ export type AccountParams = {
 export const accountFeature: Feature<AccountParams> = {
   screens: {
     Account: { component: AccountScreen, access: 'user', path: 'account' },
+    ChangeEmail: { component: ChangeEmailScreen, access: 'user', path: 'change-email' },
     ChangePassword: { component: ChangePasswordScreen, access: 'user', path: 'change-password' },
     ConfirmEmail: { component: ConfirmEmailScreen, access: 'user', path: 'confirm-email' },
     DeleteAccount: { component: DeleteAccountScreen, access: 'user', path: 'delete-account' },

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui';
 
-export function EmailField(props: Omit<ComponentProps<typeof FormTextField>, 'label'>) {
+export function EmailField(props: Omit<ComponentProps<typeof FormTextField>, 'label'> & { label?: string }) {
   const { t } = useTranslation('auth');
   return (
     <FormTextField
