@@ -1,19 +1,28 @@
 import { accountRoutes } from '@porchlight/contract/accounts';
 import { commandRoutes } from '@porchlight/contract/commands';
 import { homeRoutes } from '@porchlight/contract/homes';
+import { memberRoutes } from '@porchlight/contract/members';
 import { createClient } from '@porchlight/dev/client/client';
+import { addMember } from '@porchlight/dev/members';
 import { signIn, signUp } from '@porchlight/dev/people';
-import { openPool } from '@porchlight/server/database/connect';
+import { connectDatabase } from '@porchlight/server/database/connect';
 import { afterAll, expect, it } from 'vitest';
 import { connectHubClient, setUpClientHome } from '../../../bench/support/hub-client';
 import { startBuiltServer } from '../../../bench/support/server';
 import { createReportEntry } from './support/records';
+import { findTablesContaining } from './support/tables';
 
 const env = { RATE_LIMIT_FACTOR: '1' };
 const appServer = await startBuiltServer({ env });
-const hubServer = await startBuiltServer({ env, databaseUrl: appServer.databaseUrl });
+// Either process may send a queued mail, so both use one mailbox.
+const hubServer = await startBuiltServer({
+  env: { ...env, SMTP_URL: appServer.mailbox.url },
+  databaseUrl: appServer.databaseUrl,
+});
+const db = await connectDatabase(appServer.databaseUrl);
 
 afterAll(async () => {
+  await db.$client.end();
   await hubServer.close();
   await appServer.close();
 });
@@ -81,6 +90,46 @@ it('closes the socket of a session that signs out on another process', async () 
   await expect.poll(() => listener.socket.connected).toBe(false);
 });
 
+it('closes the socket of a member who is removed on another process, before the next report', async () => {
+  const { owner, hub, devices: [lamp] } = await setUpSplitHome();
+  const member = await addMember(appServer, owner);
+  const [ownerListener, memberListener] = await Promise.all([
+    owner.listen(),
+    member.listen(),
+  ]);
+
+  await createClient(hubServer.url, owner).call(memberRoutes.remove, {
+    params: { id: member.membershipId },
+  });
+  await hub.sendEntries([
+    createReportEntry(lamp, { attr: 'hue', value: 1 }),
+  ]);
+
+  await ownerListener.waitFor('report');
+  await expect.poll(() => memberListener.socket.connected).toBe(false);
+  expect(memberListener.all('report')).toEqual([]);
+});
+
+it('leaves the id of a deleted account in no table after a large signal that contained it', async () => {
+  const { owner, hub, devices: [lamp, door] } = await setUpClientHome(appServer.url, ['light', 'contact'], hubServer.url);
+  await owner.call(homeRoutes.change, {
+    body: { mode: 'away' },
+  });
+  const listener = await owner.listen();
+  // The alert's signal lists its recipients, and the reports take it past PostgreSQL's 8000 bytes per notification.
+  await hub.sendEntries([
+    ...Array.from({ length: 99 }, (_, value) => createReportEntry(lamp, { attr: 'hue', value })),
+    createReportEntry(door, { attr: 'contactOpen', value: true }),
+  ]);
+  await listener.waitFor('event:new', event => event.alert);
+
+  await owner.call(accountRoutes.remove, {
+    body: { password: owner.password },
+  });
+
+  expect(await findTablesContaining({ db }, owner.user.id)).toEqual([]);
+});
+
 it('counts failed sign-ins across processes', async () => {
   const allowedFailureCount = 10;
   const { email } = await signUp(appServer);
@@ -93,9 +142,7 @@ it('counts failed sign-ins across processes', async () => {
 it('makes the app reconnect when its process has missed notifications', async () => {
   const { owner } = await setUpSplitHome();
   const listener = await owner.listen();
-  const db = openPool({ connectionString: appServer.databaseUrl });
-  await db.query(`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`);
-  await db.end();
+  await db.$client.query(`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`);
   await expect.poll(() => listener.socket.connected).toBe(false);
 });
 

@@ -9,6 +9,7 @@ import { getTableName } from 'drizzle-orm';
 import { newId } from '../database/columns';
 import { openPool } from '../database/connect';
 import { socketAttachments } from '../database/tables';
+import { createReassembler, splitMessage } from './fragments';
 import { inOrder } from './in-order';
 
 type Name = keyof Signals;
@@ -28,7 +29,7 @@ const STARTUP_HEARTBEAT_INTERVAL_MS = 10;
 
 /**
  * Local listeners receive a signal at once. Other processes receive the signals of one event loop iteration in one
- * notification. Resolves when this process receives notifications.
+ * envelope. Resolves when this process receives notifications.
  */
 export async function createBus(io: Server, db: Database, log: Logger): Promise<Bus> {
   const listeners = new Map<Name, Set<(signal: never) => unknown>>();
@@ -61,7 +62,9 @@ export async function createBus(io: Server, db: Database, log: Logger): Promise<
   }
 
   function sendEnvelope(content: Signal[]): void {
-    io.serverSideEmit('signals', { from, seq: ++seq, content } satisfies Envelope<Signal[]>);
+    const envelope: Envelope<Signal[]> = { from, seq: ++seq, content };
+    for (const fragment of splitMessage(`${from}/${seq}`, envelope))
+      io.serverSideEmit('signals', fragment);
   }
 
   /** With no known peer the notification is skipped, but `seq` still advances, so that an unknown peer detects the gap. */
@@ -81,7 +84,7 @@ export async function createBus(io: Server, db: Database, log: Logger): Promise<
   }
 
   const incoming = inOrder<Signal[]>(signals => signals.forEach(notifyListeners), () => notifyListeners(['missed', null]));
-  io.on('signals', incoming.receive);
+  io.on('signals', createReassembler(incoming.receive));
   await waitUntilListening();
   const heartbeatTimer = setInterval(() => {
     sendEnvelope([]);
