@@ -11,13 +11,13 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { transaction } from '../../src/database/transaction';
 import { sessions } from '../../src/features/accounts/tables';
-import { createOAuthRequests, extractTicket, getRedirectQuery, readText } from '../links/oauth-requests';
+import { createOAuthRequests, getRedirectQuery, readText } from '../links/oauth-requests';
 import { isTokenAccepted, listMessages, SERVICES, setUpLinkedHome } from '../links/support';
 import { startSuiteStack } from '../support/suite-stack';
 import { findTablesContaining } from '../support/tables';
 
 const stack = await startSuiteStack();
-const { submitForm, submitLogin, exchangeCode } = createOAuthRequests(stack);
+const { submitForm, submitLogin, openHomeSelection, exchangeCode } = createOAuthRequests(stack);
 const NEW_PASSWORD = 'a new password';
 
 /** Returns the new login. */
@@ -27,18 +27,6 @@ async function resetPassword(person) {
     body: { code, password: NEW_PASSWORD },
   });
   return { email: person.email, password: NEW_PASSWORD };
-}
-
-async function openHomeSelection() {
-  const { owner } = await setUpHome(stack);
-  const { homeId } = await setUpHome(stack, { owner });
-  return {
-    owner,
-    form: {
-      homeId,
-      ticket: extractTicket(await readText(submitLogin(owner))),
-    },
-  };
 }
 
 describe('a password reset', () => {

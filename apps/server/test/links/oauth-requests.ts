@@ -1,3 +1,12 @@
+import { hash } from 'node:crypto';
+import { setUpHome } from '@porchlight/dev/homes';
+
+export const VERIFIER = 'v'.repeat(43);
+export const PKCE_QUERY = {
+  code_challenge: hash('sha256', VERIFIER, 'base64url'),
+  code_challenge_method: 'S256',
+};
+
 export const readText = async response => (await response).text();
 export const getRedirectQuery = response => Object.fromEntries(new URL(response.headers.get('location')).searchParams);
 export const extractTicket = page => /name="ticket" value="([^"]+)"/.exec(page)[1];
@@ -30,6 +39,19 @@ export function createOAuthRequests(stack) {
 
   const submitLogin = ({ email, password }, query) => submitForm({ email, password }, query);
 
+  /** Signs in a new owner of two homes. `form` selects the second home. */
+  async function openHomeSelection() {
+    const { owner } = await setUpHome(stack);
+    const { homeId } = await setUpHome(stack, { owner });
+    return {
+      owner,
+      form: {
+        homeId,
+        ticket: extractTicket(await readText(submitLogin(owner))),
+      },
+    };
+  }
+
   async function requestToken(form) {
     const response = await fetch(`${stack.url}/oauth/token`, {
       method: 'POST',
@@ -54,6 +76,7 @@ export function createOAuthRequests(stack) {
     buildAuthorizeUrl,
     submitForm,
     submitLogin,
+    openHomeSelection,
     requestToken,
     exchangeCode,
   };

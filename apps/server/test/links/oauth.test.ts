@@ -1,10 +1,9 @@
-import { hash } from 'node:crypto';
 import { HOUR, MINUTE, SECOND } from '@porchlight/contract/limits';
 import { setUpHome } from '@porchlight/dev/homes';
 import { addMember } from '@porchlight/dev/members';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startSuiteStack } from '../support/suite-stack';
-import { createOAuthRequests, extractTicket, getRedirectQuery, readText } from './oauth-requests';
+import { createOAuthRequests, extractTicket, getRedirectQuery, PKCE_QUERY, readText, VERIFIER } from './oauth-requests';
 import { isTokenAccepted, unlinkService } from './support';
 
 const stack = await startSuiteStack({
@@ -12,12 +11,6 @@ const stack = await startSuiteStack({
 });
 const { ifttt, google } = stack.vendors;
 const { owner } = await setUpHome(stack);
-
-const VERIFIER = 'v'.repeat(43);
-const PKCE_QUERY = {
-  code_challenge: hash('sha256', VERIFIER, 'base64url'),
-  code_challenge_method: 'S256',
-};
 
 const { buildAuthorizeUrl, submitForm, submitLogin, requestToken, exchangeCode } = createOAuthRequests(stack);
 const obtainCode = async query => getRedirectQuery(await submitLogin(owner, query)).code;

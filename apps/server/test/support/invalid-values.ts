@@ -41,6 +41,12 @@ const EDGE_CASES = [
   '00000000-0000-0000-0000-000000000000',
 ];
 
+const JSON_ARBITRARY = fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' });
+
+function replaceField(template, key, value) {
+  return Object.assign(structuredClone(template), { [key]: value });
+}
+
 /** Edge cases, arbitrary JSON, and `knownValues`, such as ids that are valid for another kind of record. */
 export function createInvalidValueArbitrary(knownValues) {
   return fc.oneof(
@@ -54,7 +60,7 @@ export function createInvalidValueArbitrary(knownValues) {
     },
     {
       weight: 1,
-      arbitrary: fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
+      arbitrary: JSON_ARBITRARY,
     },
   );
 }
@@ -64,6 +70,26 @@ export function createMutationArbitrary(template, invalidValue) {
   if (typeof template !== 'object' || template === null)
     return invalidValue;
   const fieldMutations = Object.keys(template).map(key =>
-    createMutationArbitrary(template[key], invalidValue).map(value => Object.assign(structuredClone(template), { [key]: value })));
+    createMutationArbitrary(template[key], invalidValue).map(value => replaceField(template, key, value)));
   return fc.oneof(invalidValue, ...fieldMutations);
+}
+
+/** A missing value, every edge case, `knownValues` and a seeded sample of arbitrary JSON. */
+export function listInvalidValues(knownValues) {
+  return [
+    undefined,
+    ...EDGE_CASES,
+    ...knownValues,
+    ...fc.sample(JSON_ARBITRARY, { seed: 1, numRuns: 3 }),
+  ];
+}
+
+/** Every copy of `template` in which one field, at any depth, is replaced by one of `invalidValues`. */
+export function listMutations(template, invalidValues) {
+  if (typeof template !== 'object' || template === null)
+    return [];
+  return Object.keys(template).flatMap(key => [
+    ...invalidValues,
+    ...listMutations(template[key], invalidValues),
+  ].map(value => replaceField(template, key, value)));
 }
