@@ -155,6 +155,23 @@ describe.each(SERVICES)('%s', (service) => {
   });
 });
 
+it('reports a command as done when its outcome was stored but the signal was lost', async () => {
+  const { account, hub, devices } = await setUpLinkedHome(stack, 'google');
+  await hub.setFaults({ drop: true });
+  const results = stack.vendors.google.executeCommands(account, [devices.Lamp.id], [
+    {
+      command: 'OnOff',
+      params: { on: true },
+    },
+  ]);
+  await expect.poll(() => hub.commands).toHaveLength(1);
+  await stack.db.$client.query(`update commands set status = 'done' where id = $1`, [hub.commands[0].cmdId]);
+  stack.clock.set(stack.clock.now() + 5 * SECOND);
+  expect(await results).toMatchObject([
+    { status: 'SUCCESS' },
+  ]);
+});
+
 describe('a link', () => {
   const { google } = stack.vendors;
   const changeRole = (owner, id, role) => owner.call(memberRoutes.changeRole, {

@@ -42,32 +42,24 @@ export function getOrigin({ service }: ActiveLink): Origin {
   };
 }
 
-function isSettled(command: CommandUpdate | undefined): boolean {
-  return command?.status === 'done' || command?.status === 'failed';
+function isSettled({ status }: CommandUpdate): boolean {
+  return status === 'done' || status === 'failed';
 }
 
-/** Returns the command once it has settled, or as it stands after `timeout` ms. */
+/** Returns the command once it has settled. After `timeout` ms it reads the stored one, because a signal can be lost. */
 async function waitForOutcome(ctx: Context, commandId: string, timeout: number): Promise<CommandUpdate | undefined> {
-  const readCommand = async () => (await ctx.db.select().from(commands).where(eq(commands.id, commandId)))[0];
   const cleanups: (() => void)[] = [];
-  const settledOrTimedOut = new Promise<void>((resolve) => {
-    cleanups.push(ctx.clock.after(timeout, resolve));
+  const outcome = await new Promise<CommandUpdate | undefined>((resolve) => {
+    cleanups.push(ctx.clock.after(timeout, () => resolve(undefined)));
     cleanups.push(ctx.bus.on('news', ({ messages }) => {
-      if (messages.some(([name, update]) => name === 'command:update' && update.id === commandId && isSettled(update)))
-        resolve();
+      for (const [name, update] of messages) {
+        if (name === 'command:update' && update.id === commandId && isSettled(update))
+          resolve(update);
+      }
     }));
   });
-  try {
-    // The outcome may have been stored before the subscription above.
-    const command = await readCommand();
-    if (isSettled(command))
-      return command;
-    await settledOrTimedOut;
-    return await readCommand();
-  }
-  finally {
-    cleanups.forEach(cleanup => cleanup());
-  }
+  cleanups.forEach(cleanup => cleanup());
+  return outcome ?? (await ctx.db.select().from(commands).where(eq(commands.id, commandId)))[0];
 }
 
 function rethrowAsControlError(error: unknown): never {
@@ -87,6 +79,7 @@ export function createController(ctx: Context, link: ActiveLink): Controller {
       homeId: link.homeId,
       within: timeout,
     }, input).catch(rethrowAsControlError);
+    // `sendCommand` resolves in the event loop iteration that emits the command, so the outcome cannot precede this subscription.
     const outcome = await waitForOutcome(ctx, id, deadline + OUTCOME_MARGIN - ctx.clock.now());
     if (outcome?.status !== 'done')
       throw new ControlError('deviceOffline', outcome?.error ?? NO_RESPONSE);
