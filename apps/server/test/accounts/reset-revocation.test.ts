@@ -120,13 +120,13 @@ describe('a request that overlaps a password reset', () => {
   }
 
   /** Holds the reset's transaction open with a row lock until the request has read the previous password. */
-  async function sendDuringReset(person, sendRequest) {
+  async function sendDuringReset(person, sendRequest, blockingTableName = 'credentials') {
     const pendingRequests = await transaction(stack.db, async (tx) => {
       await tx.select().from(sessions).where(eq(sessions.userId, person.user.id)).for('update');
       const reset = resetPassword(person);
       await waitForBlockedQuery('sessions');
       const request = sendRequest();
-      await waitForBlockedQuery('credentials');
+      await waitForBlockedQuery(blockingTableName);
       return [request, reset];
     });
     const [response] = await Promise.all(pendingRequests);
@@ -137,6 +137,12 @@ describe('a request that overlaps a password reset', () => {
     const person = await signUp(stack);
     const body = { email: person.email, password: person.password };
     expect(await sendDuringReset(person, () => person.attempt(accountRoutes.signIn, { body }))).toMatchObject({ status: 401 });
+  });
+
+  it('cannot change the password with the previous one', async () => {
+    const person = await signUp(stack);
+    const body = { password: person.password, newPassword: 'another long password' };
+    expect(await sendDuringReset(person, () => person.attempt(accountRoutes.changePassword, { body }), 'users')).toMatchObject({ status: 401 });
   });
 
   it('gets no tokens for an earlier authorization code', async () => {

@@ -12,7 +12,7 @@ import { consumeAccountCode, sendAccountCode } from './account-codes';
 import { PASSWORD_CHANGED_MAIL, PASSWORD_RESET_MAIL } from './account-mail';
 import { openSession } from './sign-in';
 import { accountCodes, credentials, sessions, users } from './tables';
-import { getUser } from './user-record';
+import { lockUser } from './user-record';
 
 type PasswordUpdate = { userId: string; passwordHash: string; exceptSessionId?: string };
 
@@ -39,9 +39,12 @@ async function storePassword(tx: Queries, { userId, passwordHash, exceptSessionI
 }
 
 export async function changePassword(ctx: Context, caller: Caller, newPassword: string): Promise<void> {
-  const user = await getUser(ctx.db, caller.userId);
   const passwordHash = await hashPassword(newPassword);
   const revokedSessions = await transaction(ctx.db, async (tx) => {
+    // The lock waits for a reset in progress, which deletes the caller's session.
+    const user = await lockUser(tx, caller.userId);
+    if (!await tx.$count(sessions, eq(sessions.id, caller.sessionId)))
+      throw new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue' });
     await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_CHANGED_MAIL });
     return storePassword(tx, { userId: user.id, passwordHash, exceptSessionId: caller.sessionId });
   });
