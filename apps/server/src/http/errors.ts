@@ -14,6 +14,10 @@ export function invalid(message: string, field?: string): ApiError {
   return new ApiError(400, { code: 'invalid', message, field });
 }
 
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue' });
+}
+
 export function forbidden(code: string, message: string): ApiError {
   return new ApiError(403, { code, message });
 }

@@ -6,7 +6,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { unescape } from 'node:querystring';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { prepared } from '../../database/prepared';
-import { ApiError, forbidden } from '../../http/errors';
+import { createUnauthorizedError, forbidden } from '../../http/errors';
 import { bearerHeaders, SESSION_RENEWAL } from '../accounts/auth';
 import { sessions } from '../accounts/tables';
 import { memberships } from '../members/tables';
@@ -56,7 +56,7 @@ export async function admit(ctx: Context, claim: { token: string; homeId?: strin
     ? await findCaller(ctx.db).execute({ token, homeId })
     : [];
   if (!session)
-    throw new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue' });
+    throw createUnauthorizedError();
 
   // Sessions live by real time, as better-auth dates them.
   if (Date.now() - session.renewedAt.getTime() > SESSION_RENEWAL) {

@@ -6,7 +6,7 @@ import { MINUTE } from '@porchlight/contract/limits';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { transaction } from '../../database/transaction';
-import { ApiError } from '../../http/errors';
+import { ApiError, createUnauthorizedError } from '../../http/errors';
 import { sharedRateLimit } from '../../http/rate-limit';
 import { consumeAccountCode, sendAccountCode } from './account-codes';
 import { PASSWORD_CHANGED_MAIL, PASSWORD_RESET_MAIL } from './account-mail';
@@ -44,7 +44,7 @@ export async function changePassword(ctx: Context, caller: Caller, newPassword: 
     // The lock waits for a reset in progress, which deletes the caller's session.
     const user = await lockUser(tx, caller.userId);
     if (!await tx.$count(sessions, eq(sessions.id, caller.sessionId)))
-      throw new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue' });
+      throw createUnauthorizedError();
     await ctx.mailQueue.enqueue(tx, { to: user.email, ...PASSWORD_CHANGED_MAIL });
     return storePassword(tx, { userId: user.id, passwordHash, exceptSessionId: caller.sessionId });
   });
