@@ -14,6 +14,7 @@ import { completeFailedLeaves } from './failed-leaves';
 import { runHooks } from './hooks';
 import { createPublisher } from './incoming';
 import { trackInterruptedPairings } from './interrupted-pairings';
+import { createLeaveRequester, markForRemoval } from './removals';
 
 export type Membership = {
   /** Fills the session's nodes from herdsman's database. */
@@ -38,7 +39,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
   const { controller, nodes, traffic, lifetime, listener, log } = session;
   const publish = createPublisher(session, upkeep.readBacks);
   const admitting = new Map<Models.Device, symbol>();
-  const evicting = new Set<Models.Device>();
+  const requestLeave = createLeaveRequester(session);
   const interruptedPairings = trackInterruptedPairings(session, admit);
   let cancelBackup: Cancel | undefined;
 
@@ -62,24 +63,6 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       return;
     departedAddresses.add(device.ieeeAddr);
     listener.left(ieeeOf(device));
-  }
-
-  /** Its record stays until it has gone, so that one which is asleep or unpowered is told when it is next heard. */
-  function markForRemoval(device: Models.Device): void {
-    device.meta.pendingRemoval = true;
-    device.save();
-  }
-
-  function evict(device: Models.Device): void {
-    if (evicting.has(device))
-      return;
-    evicting.add(device);
-    traffic.runLast(device, async () => device.meta.pendingRemoval && device.removeFromNetwork())
-      .catch(err => log.info({
-        err,
-        ieee: ieeeOf(device),
-      }, 'A removed device has not left yet'))
-      .finally(() => evicting.delete(device));
   }
 
   function fail(device: Models.Device, err?: unknown): void {
@@ -117,7 +100,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       markForRemoval(device);
       listener.pairing({ ieee, status: 'unsupported', product });
       if (!isPairing())
-        evict(device);
+        requestLeave(device);
       return;
     }
     listener.pairing({ ieee, status: 'joining', product });
@@ -205,7 +188,7 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
           admitAgain(device).catch(err => fail(device, err));
         // While the network is open it would only join again.
         else if (device.meta.pendingRemoval && !isPairing())
-          evict(device);
+          requestLeave(device);
       });
       controller.on('deviceLeave', handleLeave);
       completeFailedLeaves(session, handleLeave);
@@ -221,14 +204,14 @@ export function createMembership(session: Session, upkeep: Upkeep, { isPairing, 
       admitting.delete(device);
       interruptedPairings.cancel(device);
       markForRemoval(device);
-      evict(device);
+      requestLeave(device);
     },
 
     removeMarkedDevices() {
       if (!isPairing()) {
         [
           ...controller.getDevicesIterator(({ meta }) => Boolean(meta.pendingRemoval)),
-        ].forEach(evict);
+        ].forEach(requestLeave);
       }
     },
   };
