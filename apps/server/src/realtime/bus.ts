@@ -10,7 +10,7 @@ import { newId } from '../database/columns';
 import { openPool } from '../database/connect';
 import { socketAttachments } from '../database/tables';
 import { createReassembler, splitMessage } from './fragments';
-import { inOrder } from './in-order';
+import { ANNOUNCEMENT_SEQ, inOrder } from './in-order';
 
 type Name = keyof Signals;
 type Signal = [Name, Signals[Name]];
@@ -25,7 +25,9 @@ export type Bus = {
 
 // A heartbeat is an empty envelope. Its `seq` reveals a lost envelope when no later signal would.
 const HEARTBEAT_INTERVAL_MS = 500;
-const STARTUP_HEARTBEAT_INTERVAL_MS = 10;
+const ANNOUNCEMENT_INTERVAL_MS = 10;
+// A new process learns of its peers from their heartbeats. During this period it assumes that it has some.
+const PEER_DISCOVERY_PERIOD_MS = 10 * HEARTBEAT_INTERVAL_MS;
 
 /**
  * Local listeners receive a signal at once. Other processes receive the signals of one event loop iteration in one
@@ -37,6 +39,7 @@ export async function createBus(io: Server, db: Database, log: Logger): Promise<
   const outgoing: Signal[] = [];
   let seq = 0;
   let isListening = false;
+  let discoveryEndsAt = Infinity;
 
   const pool = openPool({ connectionString: db.$client.options.connectionString, max: 3 });
   pool.on('connect', (client) => {
@@ -61,24 +64,24 @@ export async function createBus(io: Server, db: Database, log: Logger): Promise<
     }
   }
 
-  function sendEnvelope(content: Signal[]): void {
-    const envelope: Envelope<Signal[]> = { from, seq: ++seq, content };
-    for (const fragment of splitMessage(`${from}/${seq}`, envelope))
+  function sendEnvelope(envelopeSeq: number, content: Signal[]): void {
+    const envelope: Envelope<Signal[]> = { from, seq: envelopeSeq, content };
+    for (const fragment of splitMessage(`${from}/${envelopeSeq}`, envelope))
       io.serverSideEmit('signals', fragment);
   }
 
   /** With no known peer the notification is skipped, but `seq` still advances, so that an unknown peer detects the gap. */
   async function flushOutgoing(): Promise<void> {
     const signals = outgoing.splice(0);
-    if (await io.sockets.adapter.serverCount() > 1)
-      sendEnvelope(signals);
+    if (performance.now() < discoveryEndsAt || await io.sockets.adapter.serverCount() > 1)
+      sendEnvelope(++seq, signals);
     else
       seq++;
   }
 
   async function waitUntilListening(): Promise<void> {
-    sendEnvelope([]);
-    await sleep(STARTUP_HEARTBEAT_INTERVAL_MS);
+    sendEnvelope(ANNOUNCEMENT_SEQ, []);
+    await sleep(ANNOUNCEMENT_INTERVAL_MS);
     if (!isListening)
       await waitUntilListening();
   }
@@ -86,8 +89,9 @@ export async function createBus(io: Server, db: Database, log: Logger): Promise<
   const incoming = inOrder<Signal[]>(signals => signals.forEach(notifyListeners), () => notifyListeners(['missed', null]));
   io.on('signals', createReassembler(incoming.receive));
   await waitUntilListening();
+  discoveryEndsAt = performance.now() + PEER_DISCOVERY_PERIOD_MS;
   const heartbeatTimer = setInterval(() => {
-    sendEnvelope([]);
+    sendEnvelope(++seq, []);
     incoming.skipGaps();
   }, HEARTBEAT_INTERVAL_MS);
 

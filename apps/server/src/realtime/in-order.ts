@@ -2,6 +2,9 @@ import { LRUCache } from 'lru-cache';
 
 export type Envelope<Content> = { from: string; seq: number; content: Content };
 
+/** A starting sender repeats an empty envelope with this `seq`, so that receivers expect `seq` 1 even if 2 overtakes it. */
+export const ANNOUNCEMENT_SEQ = 0;
+
 type Peer<Content> = { next: number; early: Map<number, Content>; waitingFor?: number };
 
 /** Notifications overtake each other, and are lost while a connection is down. This restores their order and tells of gaps. */
@@ -20,10 +23,12 @@ export function inOrder<Content>(deliver: (content: Content) => void, missed: ()
     receive({ from, seq, content }: Envelope<Content>): void {
       const known = peers.get(from);
       const peer = known ?? {
-        next: seq,
+        next: Math.max(seq, 1),
         early: new Map(),
       };
       peers.set(from, peer);
+      if (seq === ANNOUNCEMENT_SEQ)
+        return;
       if (known
         ? seq < peer.next
         : seq > 1) {
